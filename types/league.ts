@@ -75,8 +75,6 @@ const matchSideSchema = z.object({
   managerName: z.string(),
   /** After transfer costs. */
   points: z.number(),
-  /** True once the service has recorded a win, draw or loss. */
-  hasResult: z.boolean(),
 });
 export type HeadToHeadSide = z.infer<typeof matchSideSchema>;
 
@@ -84,6 +82,8 @@ const headToHeadMatchSchema = z.object({
   gameweek: z.number(),
   isBye: z.boolean(),
   isKnockout: z.boolean(),
+  /** True once the service has recorded a win, draw or loss. */
+  hasResult: z.boolean(),
   sides: z.tuple([matchSideSchema, matchSideSchema]),
 });
 export type HeadToHeadMatch = z.infer<typeof headToHeadMatchSchema>;

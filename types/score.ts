@@ -4,7 +4,7 @@ import type { ChipName } from './game';
 import type { PointsLine } from './live';
 import type { Position } from './player';
 
-/** In a double gameweek, `notStarted` also covers the wait for the second fixture. */
+/** `notStarted` also covers an unused substitute in a live match and the wait for a second fixture. */
 export type PlayStatus = 'notStarted' | 'playing' | 'finished' | 'didNotPlay';
 
 /** One player's gameweek, the same for every entry that owns the player. */
@@ -63,6 +63,6 @@ export interface GameweekScore {
   effectiveCaptainId: number | null;
   /** Players whose points count and who are in a match now. */
   playingCount: number;
-  /** Players whose points count and who are waiting for a kick-off. */
+  /** Players whose points count and who can still come on or start a match. */
   toPlayCount: number;
 }

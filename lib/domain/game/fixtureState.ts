@@ -1,0 +1,5 @@
+import type { Fixture } from '@/types/fixture';
+
+export function isFixtureLive(fixture: Fixture): boolean {
+  return fixture.hasStarted && !fixture.hasEnded;
+}

@@ -1,0 +1,24 @@
+import type { Game, Gameweek, GameweekStatus } from '@/types/game';
+
+export function findGameweek(game: Game, gameweekId: number): Gameweek | null {
+  return game.gameweeks.find(({ id }) => id === gameweekId) ?? null;
+}
+
+/** The gameweeks whose deadline is still ahead, in order. The first is the one open for changes. */
+export function listUpcomingGameweeks(game: Game, nowMs: number): Gameweek[] {
+  const currentId = game.gameweeks.find(({ isCurrent }) => isCurrent)?.id ?? 0;
+  return game.gameweeks.filter(({ id, deadlineMs }) => id > currentId && deadlineMs > nowMs);
+}
+
+/** The gameweek after the current one, whether or not its deadline has passed. */
+export function findNextGameweek(game: Game): Gameweek | null {
+  return listUpcomingGameweeks(game, -Infinity)[0] ?? null;
+}
+
+/** Whether the gameweek's figures are final. A non-zero bonus is not confirmation. */
+export function isGameweekConfirmed(
+  gameweek: Gameweek,
+  status: GameweekStatus | undefined,
+): boolean {
+  return gameweek.isBonusConfirmed || (status?.gameweek === gameweek.id && status.isBonusConfirmed);
+}
