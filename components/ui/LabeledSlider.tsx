@@ -1,0 +1,51 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '@/constants/tokens';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+
+interface LabeledSliderProps {
+  /** The current value as text, such as "Max £8.0m". */
+  label: string;
+  accessibilityLabel: string;
+  value: number;
+  minimumValue: number;
+  maximumValue: number;
+  step?: number;
+  onValueChange: (value: number) => void;
+}
+
+export function LabeledSlider({
+  label,
+  step = 1,
+  ...sliderProps
+}: LabeledSliderProps): ReactElement {
+  const { name, colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <AppText variant="micro" tone="muted" style={styles.label}>
+        {label}
+      </AppText>
+      <Slider
+        tapToSeek
+        aria-valuetext={label}
+        step={step}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.outlineStrong}
+        thumbTintColor={name === 'dark' ? colors.thumb : colors.primary}
+        style={styles.slider}
+        {...sliderProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginVertical: -SPACING.sm },
+  // Tabular digits and a minimum width keep the track from resizing during a drag.
+  label: { minWidth: SPACING.xxxl + SPACING.xl, fontVariant: ['tabular-nums'] },
+  slider: { flex: 1, height: SIZES.touchTarget },
+});

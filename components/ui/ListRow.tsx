@@ -1,0 +1,120 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { OPACITIES, SIZES, SPACING } from '@/constants/tokens';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  /** Makes a pressable row a radio button with a check mark. */
+  isChecked?: boolean;
+  toggle?: { isOn: boolean; onChange: (isOn: boolean) => void };
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  onPress,
+  isChecked,
+  hasChevron = onPress !== undefined && isChecked === undefined,
+  toggle,
+  isDestructive = false,
+  isDisabled = false,
+  accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
+}: ListRowProps): ReactElement {
+  const { colors } = useTheme();
+  const rowStyle = [styles.row, isDisabled && styles.disabled];
+  const content = (
+    <>
+      {icon !== undefined && (
+        <View style={styles.icon}>
+          <Icon name={icon} tone={isDestructive ? 'error' : 'primary'} />
+        </View>
+      )}
+      {leading}
+      <View style={styles.titles}>
+        <AppText tone={isDestructive ? 'error' : 'default'} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" tone="muted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText
+          variant="caption"
+          tone="muted"
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {toggle && (
+        <Switch
+          accessibilityLabel={title}
+          value={toggle.isOn}
+          onValueChange={toggle.onChange}
+          disabled={isDisabled}
+          thumbColor={colors.thumb}
+          trackColor={{ false: colors.outlineStrong, true: colors.primary }}
+        />
+      )}
+      {isChecked && <Icon name="check" tone="primary" />}
+      {hasChevron && <Icon name="chevron-right" size={SIZES.iconSmall} />}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={rowStyle}>{content}</View>;
+  }
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
+      accessibilityLabel={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={rowStyle}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  disabled: { opacity: OPACITIES.dimmed },
+  icon: { width: SIZES.iconLarge, alignItems: 'center' },
+  titles: { flex: 1 },
+  value: { maxWidth: '56%' },
+});

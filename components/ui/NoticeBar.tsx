@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { StatusTone, Tone } from '@/constants/themes';
+import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { TextButton } from './TextButton';
+import type { Action } from './Touchable';
+
+interface NoticeBarProps {
+  message: string;
+  tone?: StatusTone;
+  /** `strip` has square corners, for a card's footer or the full screen width. */
+  variant?: 'pill' | 'strip';
+  icon?: string;
+  trailingText?: string;
+  trailingTone?: Tone;
+  action?: Action;
+}
+
+export function NoticeBar({
+  message,
+  tone = 'warning',
+  variant = 'pill',
+  icon,
+  trailingText,
+  trailingTone,
+  action,
+}: NoticeBarProps): ReactElement {
+  const { statuses, tones } = useTheme();
+  const { background, text } = statuses[tone];
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[
+        styles.bar,
+        styles[variant],
+        action && styles.withAction,
+        { backgroundColor: background },
+      ]}
+    >
+      {icon !== undefined && <Icon name={icon} size={SIZES.iconSmall} color={text} />}
+      <View style={styles.texts}>
+        <AppText variant="label" color={text} style={styles.message}>
+          {message}
+        </AppText>
+        {trailingText !== undefined && (
+          <AppText variant="label" color={trailingTone ? tones[trailingTone] : text}>
+            {trailingText}
+          </AppText>
+        )}
+      </View>
+      {action && <TextButton {...action} tone="default" style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  pill: { borderRadius: RADII.card, paddingVertical: SPACING.xs },
+  strip: { paddingVertical: 0 },
+  withAction: { paddingVertical: 0 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs + SIZES.border,
+  },
+  message: { flexShrink: 1 },
+  action: { justifyContent: 'flex-end' },
+});

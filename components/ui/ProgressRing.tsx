@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { CircularProgress } from 'react-native-circular-progress';
+
+import type { Tone } from '@/constants/themes';
+import { SIZES } from '@/constants/tokens';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+
+const STROKE_WIDTH = 4;
+
+interface ProgressRingProps {
+  /** The ring is full from 100; the label shows the unclamped value. */
+  progressPct: number;
+  tone?: Tone;
+  size?: number;
+}
+
+export function ProgressRing({
+  progressPct,
+  tone = 'primary',
+  size = SIZES.row,
+}: ProgressRingProps): ReactElement {
+  const { colors, tones } = useTheme();
+  return (
+    <CircularProgress
+      size={size}
+      width={STROKE_WIDTH}
+      fill={progressPct}
+      rotation={0}
+      tintColor={tone === 'primary' ? colors.primary : tones[tone]}
+      backgroundColor={colors.track}
+    >
+      {() => <AppText variant="numberMicro">{`${Math.round(progressPct)}%`}</AppText>}
+    </CircularProgress>
+  );
+}

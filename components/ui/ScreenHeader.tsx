@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '@/constants/tokens';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { LiveDot } from './LiveDot';
+import { Touchable } from './Touchable';
+
+interface ScreenHeaderProps {
+  title: string;
+  overline?: string;
+  isLive?: boolean;
+  onBack?: () => void;
+  onTitlePress?: () => void;
+  /** What `onTitlePress` does, for screen readers. */
+  titleHint?: string;
+  titleLineCount?: number;
+  right?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  overline,
+  isLive = false,
+  onBack,
+  onTitlePress,
+  titleHint,
+  titleLineCount = 1,
+  right,
+}: ScreenHeaderProps): ReactElement {
+  const titleBlock = (
+    <>
+      {overline !== undefined && (
+        <View style={styles.line}>
+          {isLive && <LiveDot />}
+          <AppText variant="overline" tone="primary" numberOfLines={2} style={styles.text}>
+            {overline}
+          </AppText>
+        </View>
+      )}
+      <View style={styles.line}>
+        <AppText variant="title" role="heading" numberOfLines={titleLineCount} style={styles.text}>
+          {title}
+        </AppText>
+        {onTitlePress && <Icon name="chevron-down" size={SIZES.iconSmall} />}
+      </View>
+    </>
+  );
+
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="chevron-left" accessibilityLabel="Back" onPress={onBack} />}
+      {onTitlePress ? (
+        <Touchable
+          accessibilityLabel={overline === undefined ? title : `${title}, ${overline}`}
+          accessibilityHint={titleHint}
+          onPress={onTitlePress}
+          style={styles.titleBlock}
+        >
+          {titleBlock}
+        </Touchable>
+      ) : (
+        <View style={styles.titleBlock}>{titleBlock}</View>
+      )}
+      {right}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titleBlock: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flexShrink: 1 },
+});

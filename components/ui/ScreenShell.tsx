@@ -1,0 +1,101 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/tokens';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+
+interface ScreenShellProps {
+  children: ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** A full-width strip directly above `footer`, such as a `NoticeBar`. */
+  footerNotice?: ReactNode;
+  /** `fixed` is for a body that contains its own list. */
+  body?: 'scroll' | 'fixed';
+  isScrollEnabled?: boolean;
+  /** Enables pull to refresh on a scrolling body. */
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function ScreenShell({
+  children,
+  header,
+  footer,
+  footerNotice,
+  body = 'scroll',
+  isScrollEnabled = true,
+  onRefresh,
+  isRefreshing = false,
+  contentStyle,
+}: ScreenShellProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <LinearGradient
+      colors={[colors.background, colors.backgroundEnd]}
+      style={[
+        styles.fill,
+        { paddingTop: insets.top + SPACING.sm, paddingBottom: hasTabBar ? 0 : insets.bottom },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header ? <View style={styles.header}>{header}</View> : null}
+        {body === 'scroll' ? (
+          <ScrollView
+            contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
+            keyboardShouldPersistTaps="handled"
+            scrollEnabled={isScrollEnabled}
+            showsVerticalScrollIndicator={false}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl
+                  refreshing={isRefreshing}
+                  onRefresh={onRefresh}
+                  tintColor={colors.primaryText}
+                  colors={[colors.primaryText]}
+                  progressBackgroundColor={colors.surfaceRaised}
+                />
+              )
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, styles.content, contentStyle]}>{children}</View>
+        )}
+        {footerNotice}
+        {footer ? (
+          <View style={[styles.footer, hasTabBar && styles.footerBar]}>{footer}</View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm, gap: SPACING.sm },
+  content: { paddingHorizontal: SCREEN_MARGIN, gap: SPACING.sm },
+  scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md, gap: SPACING.sm },
+  footerBar: {
+    backgroundColor: colors.surfaceRaised,
+    borderTopWidth: SIZES.border,
+    borderTopColor: colors.outline,
+  },
+}));

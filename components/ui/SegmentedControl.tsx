@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.control}>
+      <View style={styles.track} />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            accessibilityLabel={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <AppText
+                variant="captionStrong"
+                tone={isSelected ? 'primary' : 'muted'}
+                numberOfLines={1}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+// The touch targets extend beyond the visible track by `SPACING.xs` above and below.
+const useStyles = createThemedStyles(({ colors }) => ({
+  control: { flexDirection: 'row', marginVertical: -SPACING.xs, paddingHorizontal: SPACING.xs },
+  track: {
+    position: 'absolute',
+    top: SPACING.xs,
+    bottom: SPACING.xs,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.surface,
+    borderWidth: SIZES.border,
+    borderColor: colors.outline,
+    borderRadius: RADII.md,
+  },
+  target: { flex: 1, minHeight: SIZES.touchTarget, paddingVertical: SPACING.sm },
+  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.sm },
+  selected: { backgroundColor: colors.primaryTint },
+}));

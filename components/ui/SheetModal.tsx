@@ -1,0 +1,140 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+const TALL_SNAP_POINTS = ['92%'];
+const ANIMATION_CONFIG = { duration: DURATIONS_MS.medium };
+const BACKDROP_OPACITY = 0.65;
+/** Vertical distance before the sheet's pan starts, which leaves horizontal drags to its content. */
+const PAN_ACTIVATION_OFFSETS: [number, number] = [-SPACING.sm, SPACING.sm];
+
+interface SheetModalProps {
+  children: ReactNode;
+  isTall: boolean;
+  isDismissible: boolean;
+  onClose: () => void;
+}
+
+/** Presents a bottom sheet on mount and dismisses it on unmount. */
+export function SheetModal({
+  children,
+  isTall,
+  isDismissible,
+  onClose,
+}: SheetModalProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      isMountedRef.current = false;
+      modal?.dismiss();
+    };
+  }, []);
+
+  // `onDismiss` also fires after the exit animation of an unmounted sheet. Calling `onClose` then
+  // would close whichever sheet the parent has opened since.
+  function requestClose(): void {
+    if (isMountedRef.current) {
+      onClose();
+    }
+  }
+
+  useAndroidBackButton(isDismissible ? requestClose : undefined);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps): ReactElement => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={BACKDROP_OPACITY}
+        pressBehavior={isDismissible ? 'close' : 'none'}
+        style={[backdropProps.style, styles.backdrop]}
+      />
+    ),
+    [isDismissible, styles],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      activeOffsetY={PAN_ACTIVATION_OFFSETS}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={renderBackdrop}
+      backgroundStyle={styles.background}
+      enableDynamicSizing={!isTall}
+      enablePanDownToClose={isDismissible}
+      handleIndicatorStyle={styles.handleIndicator}
+      keyboardBehavior={isTall ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      onDismiss={requestClose}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.sm}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        onAccessibilityEscape={isDismissible ? requestClose : undefined}
+        style={styles.dialog}
+      >
+        {children}
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+/** Consumes the back button while mounted. It subscribes once, so the newest sheet has priority. */
+function useAndroidBackButton(onPress: (() => void) | undefined): void {
+  const handlePress = useEffectEvent((): boolean => {
+    onPress?.();
+    return true;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
+    return () => subscription.remove();
+  }, []);
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    backgroundColor: colors.surfaceRaised,
+    borderRadius: RADII.sheet,
+    borderWidth: SIZES.border,
+    borderColor: colors.outline,
+    marginHorizontal: -SIZES.border,
+  },
+  handleIndicator: { width: SPACING.xxl + SPACING.xs, backgroundColor: colors.outlineStrong },
+  dialog: { flex: 1 },
+}));

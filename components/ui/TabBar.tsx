@@ -1,0 +1,68 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SIZES, SPACING } from '@/constants/tokens';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+/** The `tabBar` of `Tabs`. It reads each screen's `title` and `tabBarIcon` options. */
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme();
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const options = descriptors[route.key]?.options;
+        const label = options?.title ?? route.name;
+        const isFocused = index === state.index;
+        const color = isFocused ? tones.primary : tones.muted;
+
+        function selectTab(): void {
+          const event = navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
+          if (!isFocused && !event.defaultPrevented) {
+            navigation.navigate(route.name, route.params);
+          }
+        }
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            accessibilityLabel={label}
+            aria-selected={isFocused}
+            onPress={selectTab}
+            style={styles.tab}
+          >
+            {options?.tabBarIcon?.({ focused: isFocused, color, size: SIZES.iconLarge })}
+            <AppText variant="micro" color={color} numberOfLines={1}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surfaceRaised,
+    borderTopWidth: SIZES.border,
+    borderTopColor: colors.outline,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
+}));

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/tokens';
+
+import { AppText } from './AppText';
+import { InputBox, type InputBoxProps } from './InputBox';
+
+interface TextFieldProps extends Omit<InputBoxProps, 'hasError'> {
+  label: string;
+  error?: string | null;
+}
+
+export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      <AppText variant="overline" tone="muted">
+        {label}
+      </AppText>
+      <InputBox accessibilityLabel={label} hasError={Boolean(error)} {...inputProps} />
+      {error ? (
+        <AppText variant="caption" tone="error" role="alert" aria-live="polite">
+          {error}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACING.sm } });
