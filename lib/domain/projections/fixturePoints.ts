@@ -74,6 +74,20 @@ export function calculateContributionProbability(
   return calculateLogistic(defence.slope * Math.log(ratio / defence.midpoint));
 }
 
+/** The mean bonus that comes with the given points. */
+export function calculateBonusFromReturns(
+  goalPoints: number,
+  assistPoints: number,
+  cleanSheetPoints: number,
+  { bonus }: ModelParameters,
+): number {
+  return (
+    goalPoints * bonus.perGoalPoint +
+    assistPoints * bonus.perAssistPoint +
+    cleanSheetPoints * bonus.perCleanSheetPoint
+  );
+}
+
 /** Adds the player's expected points in one fixture to `points`. */
 export function addFixturePoints(
   points: PointsBySource,
@@ -105,9 +119,7 @@ export function addFixturePoints(
     DEFENSIVE_CONTRIBUTION_POINTS;
   points.bonus +=
     matchShare * rates.bonusPer90 +
-    goals * parameters.bonus.perGoalPoint +
-    assists * parameters.bonus.perAssistPoint +
-    cleanSheet * parameters.bonus.perCleanSheetPoint;
+    calculateBonusFromReturns(goals, assists, cleanSheet, parameters);
   if (position === 'GK') {
     const saveCount = calculateSavesPer90(player, side.goalsAgainst, parameters);
     points.saves += matchShare * calculateExpectedGroupCount(saveCount, SAVES_PER_POINT);

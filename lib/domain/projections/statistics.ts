@@ -24,3 +24,15 @@ export function calculateExpectedGroupCount(mean: number, groupSize: number): nu
   }
   return expectation;
 }
+
+/** The probability that a Poisson variable with the given mean is at least `minCount`. */
+export function calculatePoissonTail(mean: number, minCount: number): number {
+  if (minCount > MAX_POISSON_COUNT) return 0;
+  let probability = Math.exp(-mean);
+  let tail = 1;
+  for (let count = 0; count < minCount; count += 1) {
+    tail -= probability;
+    probability *= mean / (count + 1);
+  }
+  return tail;
+}
