@@ -24,16 +24,16 @@ import {
 } from './fixturePoints';
 import { PARAMETERS, type ModelParameters } from './parameters';
 import { calculatePlayerRates } from './playerRates';
-import { calculateSelection, collectRecentMinutes } from './selection';
+import { collectRecentMinutes } from './recentMinutes';
+import { calculateSelection } from './selection';
 
 export const PROJECTED_GAMEWEEK_COUNT = 5;
-export const RECENT_GAMEWEEK_COUNT = 6;
 
 export interface ProjectionInputs {
   game: Game;
   /** The whole season's. */
   fixtures: readonly Fixture[];
-  /** Any of the last `RECENT_GAMEWEEK_COUNT` gameweeks, in any order. */
+  /** Any of `listRecentGameweeks`, in any order. */
   liveGameweeks: readonly LiveGameweek[];
   /** The first gameweek to project: the one that is open for changes. */
   firstGameweek: number;
@@ -93,7 +93,7 @@ export function calculateProjections(
       },
       parameters,
     );
-    const returnMs = parseReturnDate(player.news, game.generatedAtMs);
+    const returnMs = parseReturnDate(player.news, findNextGameweek(game)?.deadlineMs ?? 0);
     const getAppearance = (offset: number, kickoffMs: number): Appearance => {
       const probability =
         selection.appearanceProbability *

@@ -1,6 +1,4 @@
 import { LONG_APPEARANCE_MINUTES, MATCH_MINUTES } from '@/lib/domain/scoring/pointsTable';
-import type { Fixture } from '@/types/fixture';
-import type { LiveGameweek } from '@/types/live';
 import type { Player } from '@/types/player';
 
 import type { ModelParameters } from './parameters';
@@ -25,27 +23,6 @@ export interface Selection {
   /** Of 60 minutes or more, given an appearance. */
   longProbability: number;
   longMinutes: number;
-}
-
-/** playerId to the minutes in each ended fixture of the player's club, newest first. */
-export function collectRecentMinutes(
-  liveGameweeks: readonly LiveGameweek[],
-  fixtures: readonly Fixture[],
-): Map<number, number[]> {
-  const endedIds = new Set(fixtures.filter(({ hasEnded }) => hasEnded).map(({ id }) => id));
-  const minutesByPlayerId = new Map<number, number[]>();
-  for (const live of [...liveGameweeks].sort((a, b) => a.gameweek - b.gameweek)) {
-    for (const { playerId, fixtureIds, lines } of live.stats) {
-      const minutes = minutesByPlayerId.get(playerId) ?? [];
-      for (const fixtureId of fixtureIds) {
-        if (!endedIds.has(fixtureId)) continue;
-        const line = lines.find((row) => row.kind === 'minutes' && row.fixtureId === fixtureId);
-        minutes.unshift(line?.value ?? 0);
-      }
-      minutesByPlayerId.set(playerId, minutes);
-    }
-  }
-  return minutesByPlayerId;
 }
 
 function summarizeMinutes(recentMinutes: readonly number[], decay: number): MinutesFeatures {
