@@ -1,0 +1,6 @@
+import { closeApps } from './openApp';
+
+afterEach(async () => {
+  const pageErrors = await closeApps();
+  expect(pageErrors).toEqual([]);
+});
