@@ -41,3 +41,10 @@ export const detailedFixtureSchema = fixtureSchema.extend({
   }),
 });
 export type DetailedFixture = z.infer<typeof detailedFixtureSchema>;
+
+export const gameweekFixturesSchema = z.object({
+  /** When the service produced the response. */
+  generatedAtMs: z.number(),
+  fixtures: z.array(detailedFixtureSchema),
+});
+export type GameweekFixtures = z.infer<typeof gameweekFixturesSchema>;

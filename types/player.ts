@@ -20,6 +20,8 @@ export const playerSchema = z.object({
   /** Chance of playing in the next gameweek; null when the player is not flagged. */
   chanceNextPct: z.number().nullable(),
   news: z.string(),
+  /** When the player was last flagged. It stays set after the flag is cleared. */
+  flaggedAtMs: z.number().nullable(),
   /** False for a player who has left the league and cannot be bought. */
   isSelectable: z.boolean(),
   form: z.number(),

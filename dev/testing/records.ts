@@ -24,6 +24,7 @@ export function createPlayer(overrides: Partial<Player> = {}): Player {
     status: 'available',
     chanceNextPct: null,
     news: '',
+    flaggedAtMs: null,
     isSelectable: true,
     form: 0,
     ownershipPct: 0,

@@ -1,5 +1,5 @@
 import type { Entry, EntryHistory, EntryPicks, Transfer } from '@/types/entry';
-import type { DetailedFixture, Fixture } from '@/types/fixture';
+import type { Fixture, GameweekFixtures } from '@/types/fixture';
 import type { Game, GameweekStatus } from '@/types/game';
 import type { HeadToHeadMatchPage, HeadToHeadPage, StandingsPage } from '@/types/league';
 import type { LiveGameweek, PlayerMatch } from '@/types/live';
@@ -22,7 +22,7 @@ export interface GameApi {
   fetchGame: () => Promise<Game>;
   fetchGameweekStatus: () => Promise<GameweekStatus>;
   fetchSeasonFixtures: () => Promise<Fixture[]>;
-  fetchGameweekFixtures: (gameweek: number) => Promise<DetailedFixture[]>;
+  fetchGameweekFixtures: (gameweek: number) => Promise<GameweekFixtures>;
   fetchLiveGameweek: (gameweek: number) => Promise<LiveGameweek>;
   fetchPlayerMatches: (playerId: number) => Promise<PlayerMatch[]>;
   fetchEntry: (entryId: number) => Promise<Entry>;
@@ -48,7 +48,10 @@ export function createGameApi(httpClient: HttpClient): GameApi {
     fetchGameweekStatus: () => fetchJson('event-status/', parseGameweekStatus),
     fetchSeasonFixtures: () => fetchJson('fixtures/', parseFixtures),
     fetchGameweekFixtures: (gameweek) =>
-      fetchJson(`fixtures/?event=${gameweek}`, parseDetailedFixtures),
+      fetchJson(`fixtures/?event=${gameweek}`, (body, generatedAtMs) => ({
+        generatedAtMs,
+        fixtures: parseDetailedFixtures(body),
+      })),
     fetchLiveGameweek: (gameweek) =>
       fetchJson(`event/${gameweek}/live/`, (body, generatedAtMs) =>
         parseLiveGameweek(body, generatedAtMs, gameweek),

@@ -19,3 +19,9 @@ export const POSITION_LABELS: Record<Position, string> = {
 export function formatOpponent(opponentShortName: string, isHome: boolean): string {
   return isHome ? opponentShortName.toUpperCase() : opponentShortName.toLowerCase();
 }
+
+export const ESTIMATE_NOTICE = 'Estimated – awaiting confirmation';
+
+export function formatGameweekOverline(gameweekId: number, isLive: boolean): string {
+  return `Gameweek ${gameweekId}${isLive ? ' · Live' : ''}`;
+}

@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+
+import { createNetworkStatus } from '@/services/production/createNetworkStatus';
+import type { Services } from '@/services/services';
+
+import { createFakeAccountServices } from './createFakeAccountServices';
+import { createFakeMatchDayServices } from './createFakeMatchDayServices';
+
+/** The services of `npm run dev`: the fake game server runs on the host that serves the bundle. */
+export function createDevServices(): Services {
+  const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
+  const serverOrigin = `http://${host}:${process.env.EXPO_PUBLIC_GAME_SERVER_PORT ?? 4010}`;
+  return {
+    apiBaseUrl: `${serverOrigin}/api/`,
+    requestHeaders: {},
+    getDeviceNowMs: () => Date.now(),
+    storage: AsyncStorage,
+    networkStatus: createNetworkStatus(),
+    ...createFakeAccountServices(serverOrigin),
+    ...createFakeMatchDayServices(serverOrigin),
+  };
+}

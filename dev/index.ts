@@ -1,0 +1,5 @@
+import { registerApp } from '@/bootstrap/registerApp';
+
+import { createDevServices } from './fakeServices/createDevServices';
+
+registerApp(createDevServices());

@@ -1,0 +1,64 @@
+import { timeoutManager } from '@tanstack/react-query';
+
+interface Timer {
+  callback: () => void;
+  dueMs: number;
+  intervalMs: number | null;
+  handle?: NodeJS.Timeout;
+}
+
+// Jest's fake timers cannot be combined with real HTTP requests. Instead, polling and retries run
+// on real timers through TanStack Query's timeoutManager, and a test can make them due early.
+const getRealNowMs = Date.now.bind(Date);
+const timers = new Map<number, Timer>();
+let offsetMs = 0;
+let nextTimerId = 1;
+
+function clearTimer(timerId: number | undefined): void {
+  if (timerId === undefined) return;
+  clearTimeout(timers.get(timerId)?.handle);
+  timers.delete(timerId);
+}
+
+function armTimer(timerId: number, timer: Timer): void {
+  clearTimeout(timer.handle);
+  timers.set(timerId, timer);
+  timer.handle = setTimeout(() => fireTimer(timerId, timer), Math.max(0, timer.dueMs - Date.now()));
+}
+
+function fireTimer(timerId: number, timer: Timer): void {
+  clearTimer(timerId);
+  if (timer.intervalMs !== null)
+    armTimer(timerId, { ...timer, dueMs: Date.now() + timer.intervalMs });
+  timer.callback();
+}
+
+function addTimer(callback: () => void, delayMs: number, intervalMs: number | null): number {
+  const timerId = nextTimerId++;
+  armTimer(timerId, { callback, dueMs: Date.now() + delayMs, intervalMs });
+  return timerId;
+}
+
+export function installTestClock(): void {
+  Date.now = () => getRealNowMs() + offsetMs;
+  timeoutManager.setTimeoutProvider<number>({
+    setTimeout: (callback, delayMs) => addTimer(callback, delayMs, null),
+    setInterval: (callback, delayMs) => addTimer(callback, delayMs, delayMs),
+    clearTimeout: clearTimer,
+    clearInterval: clearTimer,
+  });
+}
+
+/** Moves `Date.now()` forward and fires each timer that is then due, once. */
+export function advanceTestClock(durationMs: number): void {
+  offsetMs += durationMs;
+  for (const [timerId, timer] of [...timers]) {
+    if (!timers.has(timerId)) continue;
+    if (timer.dueMs <= Date.now()) fireTimer(timerId, timer);
+    else armTimer(timerId, timer);
+  }
+}
+
+export function clearTestTimers(): void {
+  [...timers.keys()].forEach(clearTimer);
+}

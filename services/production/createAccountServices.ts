@@ -1,0 +1,5 @@
+import type { AccountServices } from '@/services/accountServices';
+
+export function createAccountServices(): AccountServices {
+  return {};
+}

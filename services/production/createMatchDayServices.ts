@@ -1,0 +1,5 @@
+import type { MatchDayServices } from '@/services/matchDayServices';
+
+export function createMatchDayServices(): MatchDayServices {
+  return {};
+}
