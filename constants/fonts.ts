@@ -1,10 +1,10 @@
+import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
 import { BarlowCondensed_600SemiBold } from '@expo-google-fonts/barlow-condensed/600SemiBold';
 import { BarlowCondensed_700Bold } from '@expo-google-fonts/barlow-condensed/700Bold';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
-import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
 import type { FontSource } from 'expo-font';
 
 import { FONT_FAMILIES } from './typography';

@@ -25,7 +25,7 @@ const DARK_COLORS = {
   onSurfaceVariant: '#9CA8A0',
   primary: '#22C55E',
   primaryText: '#4ADE80',
-  primaryTint: 'rgba(34, 197, 94, 0.14)',
+  primaryTint: 'rgba(34, 197, 94, 0.13)',
   onPrimary: '#0A0F0C',
   warning: '#F59E0B',
   warningTint: 'rgba(245, 158, 11, 0.14)',

@@ -4,11 +4,11 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { Theme } from '@/constants/themes';
-import { RADII, SPACING } from '@/constants/tokens';
+import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import { useTheme } from '@/hooks/useTheme';
 
 export const BADGE_SIZE = 18;
-const ICON_SIZE = 9;
+const ICON_SIZE = 8;
 
 interface PitchBadgeProps {
   tone: keyof Theme['badges'];
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SIZES.border,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.pill,
   },

@@ -12,6 +12,7 @@ import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { BADGE_SIZE, PitchBadge } from './PitchBadge';
 import { SHIRT_HEIGHT } from './pitchLayout';
 
+const MAX_FULL_SIZE_NAME_LENGTH = 10;
 const FIT_TO_WIDTH = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.75 };
 
 export interface PitchCardProps extends Pick<
@@ -80,7 +81,11 @@ export const PitchCard = memo(function PitchCard({
         <Shirt clubShortName={clubShortName} isGoalkeeper={isGoalkeeper} size={SIZES.shirtMedium} />
       </View>
       <View style={[styles.plate, styles.namePlate]}>
-        <AppText variant="microStrong" style={styles.text} {...FIT_TO_WIDTH}>
+        <AppText
+          variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'tinyStrong' : 'microStrong'}
+          style={styles.text}
+          {...FIT_TO_WIDTH}
+        >
           {name}
         </AppText>
       </View>

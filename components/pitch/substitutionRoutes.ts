@@ -31,7 +31,10 @@ export function calculateSubstitutionRoute(
   const starterCenterX = starterCard.x + starterCard.width / 2;
   const isLastRow = starterBottom === fieldBottom;
 
-  const isFromLeft = isLastRow ? start.x < starterCenterX : starterCenterX <= layout.width / 2 + 1;
+  // A route uses the side margin nearest to the starter, and otherwise the side where it starts.
+  const isCentered = Math.abs(starterCenterX - layout.width / 2) < 1;
+  const isFromLeft =
+    isLastRow || isCentered ? start.x < starterCenterX : starterCenterX < layout.width / 2;
   const direction = isFromLeft ? 1 : -1;
   const edgeX = isFromLeft ? starterCard.x : starterCard.x + starterCard.width;
   const starterIndex = rowCards.indexOf(starterCard);

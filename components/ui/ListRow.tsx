@@ -116,5 +116,5 @@ const styles = StyleSheet.create({
   disabled: { opacity: OPACITIES.dimmed },
   icon: { width: SIZES.iconLarge, alignItems: 'center' },
   titles: { flex: 1 },
-  value: { maxWidth: '56%' },
+  value: { maxWidth: '62%' },
 });

@@ -14,8 +14,10 @@ import {
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/tokens';
+import { DURATIONS_MS, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/hooks/useTheme';
+
+import { SheetBackground, SheetContainer, SheetHandle } from './SheetFrame';
 
 const TALL_SNAP_POINTS = ['92%'];
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.medium };
@@ -87,10 +89,11 @@ export function SheetModal({
       activeOffsetY={PAN_ACTIVATION_OFFSETS}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
+      backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
       enableDynamicSizing={!isTall}
       enablePanDownToClose={isDismissible}
-      handleIndicatorStyle={styles.handleIndicator}
+      handleComponent={SheetHandle}
       keyboardBehavior={isTall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       onDismiss={requestClose}
@@ -100,7 +103,6 @@ export function SheetModal({
     >
       <View
         role="dialog"
-        aria-modal
         onAccessibilityEscape={isDismissible ? requestClose : undefined}
         style={styles.dialog}
       >
@@ -128,13 +130,5 @@ function useAndroidBackButton(onPress: (() => void) | undefined): void {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.scrim },
-  background: {
-    backgroundColor: colors.surfaceRaised,
-    borderRadius: RADII.sheet,
-    borderWidth: SIZES.border,
-    borderColor: colors.outline,
-    marginHorizontal: -SIZES.border,
-  },
-  handleIndicator: { width: SPACING.xxl + SPACING.xs, backgroundColor: colors.outlineStrong },
   dialog: { flex: 1 },
 }));
