@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 
+import { GAME_SERVER_PORT } from '@/dev/gameServerPort';
 import { createNetworkStatus } from '@/services/production/createNetworkStatus';
 import type { Services } from '@/services/services';
 
@@ -10,7 +11,7 @@ import { createFakeMatchDayServices } from './createFakeMatchDayServices';
 /** The services of `npm run dev`: the fake game server runs on the host that serves the bundle. */
 export function createDevServices(): Services {
   const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-  const serverOrigin = `http://${host}:${process.env.EXPO_PUBLIC_GAME_SERVER_PORT ?? 4010}`;
+  const serverOrigin = `http://${host}:${GAME_SERVER_PORT}`;
   return {
     apiBaseUrl: `${serverOrigin}/api/`,
     requestHeaders: {},
