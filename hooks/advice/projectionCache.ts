@@ -14,7 +14,7 @@ export function getProjections(inputs: ProjectionInputs): Projections {
   const key = JSON.stringify([
     firstGameweek,
     liveGameweeks.map((live) => listCompleteFixtureIds(live, fixtures)),
-    fixtures.map((row) => [row.gameweek, row.kickoffMs, row.homeDifficulty, row.awayDifficulty]),
+    fixtures.map((row) => [row.gameweek, row.kickoffMs, row.hasEnded]),
   ]);
   const cached = cache.get(game.players);
   if (cached?.key === key) return cached.projections;

@@ -24,9 +24,9 @@ export async function runInSlices<Result>(
 ): Promise<Result | null> {
   await yieldToEventLoop();
   while (!signal?.aborted) {
-    const sliceEndMs = performance.now() + SLICE_DURATION_MS;
+    const sliceEndMs = Date.now() + SLICE_DURATION_MS;
     let step = task.next();
-    while (!step.done && performance.now() < sliceEndMs) step = task.next();
+    while (!step.done && Date.now() < sliceEndMs) step = task.next();
     if (step.done) return step.value;
 
     onProgress?.(step.value);

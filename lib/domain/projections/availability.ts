@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/constants/time';
+import { findNextGameweek } from '@/lib/domain/game/gameweeks';
+import type { Game } from '@/types/game';
 import type { Player } from '@/types/player';
-
-import type { ModelParameters } from './parameters';
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const RETURN_DATE_PATTERN = /(?:Expected back|Suspended until) (\d{1,2}) ([A-Z][a-z]{2})/;
@@ -11,11 +11,22 @@ const MAX_OVERDUE_MS = 60 * DAY_MS;
 /** The part of the remaining doubt that clears with each gameweek, when there is no return date. */
 const RECOVERY_RATES: Record<Player['status'], number> = {
   available: 1,
-  doubtful: 0.6,
+  doubtful: 0.5,
   suspended: 0.5,
   injured: 0.1,
   unavailable: 0,
 };
+
+/** The deadline of the gameweek that the players' flags refer to. */
+export function getFlagDeadlineMs(game: Game): number {
+  return (findNextGameweek(game) ?? game.gameweeks.at(-1))?.deadlineMs ?? 0;
+}
+
+/** The chance of playing that the game states for the next gameweek. */
+export function getFlagProbability({ chanceNextPct, status }: Player): number {
+  if (status === 'unavailable') return 0;
+  return chanceNextPct === null ? Number(status === 'available') : chanceNextPct / 100;
+}
 
 /** The date in news such as "Knee injury - Expected back 10 Oct", which has no year. */
 export function parseReturnDate(news: string, referenceMs: number): number | null {
@@ -39,11 +50,8 @@ export function calculateAvailability(
   gameweekOffset: number,
   kickoffMs: number,
   returnMs: number | null,
-  { selection }: ModelParameters,
 ): number {
-  if (player.status === 'unavailable') return 0;
-  const flagPct = player.chanceNextPct ?? (player.status === 'available' ? 100 : 0);
-  const flagged = (flagPct / 100) ** selection.doubtExponent;
+  const flagged = getFlagProbability(player);
   if (gameweekOffset === 0 || flagged === 1) return flagged;
 
   if (returnMs === null) {

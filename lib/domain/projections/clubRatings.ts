@@ -4,84 +4,52 @@ import type { Fixture } from '@/types/fixture';
 import type { Player } from '@/types/player';
 import type { ClubRating } from '@/types/projection';
 
-import { PARAMETERS, type ModelParameters } from './parameters';
-import { shrinkMean } from './statistics';
+import { groupPlayers } from './depthChart';
+import type { ModelParameters } from './parameters';
+import { calculateLogPriceRatio } from './playerRates';
+import { shrinkMean, sumBy } from './statistics';
 
-const NEUTRAL_DIFFICULTY = 3;
+/** The mean log price ratio of an average club's 11 most expensive players. */
+const TYPICAL_PRICE_LEVEL = 0.1;
 const AVERAGE_RATING: ClubRating = { attack: 1, concession: 1 };
 
-interface ClubTotals {
-  minutes: number;
-  expectedGoals: number;
-  /** Summed over the players, so each goal counts once per player on the pitch. */
-  expectedGoalsConceded: number;
-  /** The difficulty that the game assigns to the club's opponents. */
-  difficultySum: number;
-  fixtureCount: number;
+function calculatePriceLevel(squad: readonly Player[]): number {
+  const ratios = squad
+    .map(calculateLogPriceRatio)
+    .sort((a, b) => b - a)
+    .slice(0, STARTER_COUNT);
+  return sumBy(ratios, (ratio) => ratio) / STARTER_COUNT - TYPICAL_PRICE_LEVEL;
 }
 
-function sumClubTotals(
-  players: readonly Player[],
-  fixtures: readonly Fixture[],
-): Map<number, ClubTotals> {
-  const totalsByClubId = new Map<number, ClubTotals>();
-  function getTotals(clubId: number): ClubTotals {
-    const totals = totalsByClubId.get(clubId) ?? {
-      minutes: 0,
-      expectedGoals: 0,
-      expectedGoalsConceded: 0,
-      difficultySum: 0,
-      fixtureCount: 0,
-    };
-    totalsByClubId.set(clubId, totals);
-    return totals;
-  }
-  function addDifficulty(clubId: number, difficulty: number): void {
-    const totals = getTotals(clubId);
-    totals.difficultySum += difficulty;
-    totals.fixtureCount += 1;
-  }
-
-  for (const player of players) {
-    const totals = getTotals(player.clubId);
-    totals.minutes += player.minutes;
-    totals.expectedGoals += player.expectedGoals;
-    totals.expectedGoalsConceded += player.expectedGoalsConceded;
-  }
-  for (const fixture of fixtures) {
-    addDifficulty(fixture.homeClubId, fixture.awayDifficulty);
-    addDifficulty(fixture.awayClubId, fixture.homeDifficulty);
-  }
-  return totalsByClubId;
+function calculateRating(squad: readonly Player[], { clubs }: ModelParameters): ClubRating {
+  const priceLevel = calculatePriceLevel(squad);
+  const matchCount = sumBy(squad, (player) => player.minutes) / (STARTER_COUNT * MATCH_MINUTES);
+  const goalsFor = sumBy(squad, (player) => player.expectedGoals);
+  // Each chance conceded is counted for every player on the pitch.
+  const goalsAgainst = sumBy(squad, (player) => player.expectedGoalsConceded) / STARTER_COUNT;
+  return {
+    attack: shrinkMean(
+      goalsFor / clubs.averageGoals,
+      matchCount,
+      Math.exp(clubs.attackPerPrice * priceLevel),
+      clubs.attackPriorMatches,
+    ),
+    concession: shrinkMean(
+      goalsAgainst / clubs.averageGoals,
+      matchCount,
+      Math.exp(-clubs.defencePerPrice * priceLevel),
+      clubs.concessionPriorMatches,
+    ),
+  };
 }
 
-/** Each club's xG for and against, shrunk toward the strength that its fixture difficulty implies. */
+/** Each club's xG for and against, shrunk toward a prior from the prices of its players. */
 export function calculateClubRatings(
   players: readonly Player[],
-  fixtures: readonly Fixture[],
-  { clubs }: ModelParameters,
+  parameters: ModelParameters,
 ): Map<number, ClubRating> {
-  const ratingsByClubId = new Map<number, ClubRating>();
-  for (const [clubId, totals] of sumClubTotals(players, fixtures)) {
-    const matchCount = totals.minutes / (STARTER_COUNT * MATCH_MINUTES);
-    const strength =
-      totals.fixtureCount > 0 ? totals.difficultySum / totals.fixtureCount - NEUTRAL_DIFFICULTY : 0;
-    ratingsByClubId.set(clubId, {
-      attack: shrinkMean(
-        totals.expectedGoals / clubs.averageGoals,
-        matchCount,
-        Math.exp(clubs.attackPerDifficulty * strength),
-        clubs.attackPriorMatches,
-      ),
-      concession: shrinkMean(
-        totals.expectedGoalsConceded / STARTER_COUNT / clubs.averageGoals,
-        matchCount,
-        Math.exp(-clubs.concessionPerDifficulty * strength),
-        clubs.concessionPriorMatches,
-      ),
-    });
-  }
-  return ratingsByClubId;
+  const squads = [...groupPlayers(players, ({ clubId }) => clubId)];
+  return new Map(squads.map(([clubId, squad]) => [clubId, calculateRating(squad, parameters)]));
 }
 
 export function getClubRating(
@@ -95,7 +63,7 @@ export function getClubRating(
 export function calculateFixtureGoals(
   fixture: Fixture,
   ratingsByClubId: ReadonlyMap<number, ClubRating>,
-  { clubs }: ModelParameters = PARAMETERS,
+  { clubs }: ModelParameters,
 ): { homeGoals: number; awayGoals: number } {
   const home = getClubRating(ratingsByClubId, fixture.homeClubId);
   const away = getClubRating(ratingsByClubId, fixture.awayClubId);

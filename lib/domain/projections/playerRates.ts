@@ -9,6 +9,13 @@ const TYPICAL_PRICES_TENTHS: Record<Position, number> = { GK: 45, DEF: 45, MID: 
 const YELLOW_CARDS_PER_90: Record<Position, number> = { GK: 0.07, DEF: 0.18, MID: 0.19, FWD: 0.14 };
 const YELLOW_CARD_PRIOR_MATCHES = 20;
 
+/** The game rounds ownership to 0.1%, so 0.0% stands for up to this much. */
+const OWNERSHIP_FLOOR_PCT = 0.05;
+
+export function calculateLogOwnership({ ownershipPct }: Player): number {
+  return Math.log(ownershipPct + OWNERSHIP_FLOOR_PCT);
+}
+
 /** Above 0 for a player who costs more than is typical of the position. */
 export function calculateLogPriceRatio({ seasonStartPriceTenths, position }: Player): number {
   return Math.log(seasonStartPriceTenths / TYPICAL_PRICES_TENTHS[position]);
@@ -17,7 +24,8 @@ export function calculateLogPriceRatio({ seasonStartPriceTenths, position }: Pla
 /** The player's part of the club's goals, shrunk toward a prior from position and price. */
 function calculateShare(
   player: Player,
-  seasonTotal: number,
+  expectedCount: number,
+  actualCount: number,
   clubGoalsPer90: number,
   parameters: ModelParameters['goals' | 'assists'],
 ): number {
@@ -26,7 +34,8 @@ function calculateShare(
     parameters[player.position] *
     Math.exp(parameters.priceExponent * calculateLogPriceRatio(player));
   return shrinkMean(
-    (parameters.scale * seasonTotal) / clubGoalsPer90,
+    (parameters.expectedWeight * expectedCount + parameters.actualWeight * actualCount) /
+      clubGoalsPer90,
     player.minutes / MATCH_MINUTES,
     prior,
     parameters.priorMatches,
@@ -42,8 +51,20 @@ export function calculatePlayerRates(
   const matchCount = player.minutes / MATCH_MINUTES;
   const clubGoalsPer90 = clubs.averageGoals * clubRating.attack;
   return {
-    goalShare: calculateShare(player, player.expectedGoals, clubGoalsPer90, goals),
-    assistShare: calculateShare(player, player.expectedAssists, clubGoalsPer90, assists),
+    goalShare: calculateShare(
+      player,
+      player.expectedGoals,
+      player.goalCount,
+      clubGoalsPer90,
+      goals,
+    ),
+    assistShare: calculateShare(
+      player,
+      player.expectedAssists,
+      player.assistCount,
+      clubGoalsPer90,
+      assists,
+    ),
     savesPer90:
       position === 'GK'
         ? shrinkMean(player.saveCount, matchCount, saves.per90, saves.priorMatches)

@@ -2,18 +2,20 @@ import { findNextGameweek } from '@/lib/domain/game/gameweeks';
 import type { Fixture } from '@/types/fixture';
 import type { Game } from '@/types/game';
 import type { LiveGameweek } from '@/types/live';
-import type { Player } from '@/types/player';
-import {
-  POINTS_SOURCES,
-  type Appearance,
-  type ClubRating,
-  type GameweekProjection,
-  type PlayerModel,
-  type PlayerProjection,
-  type Projections,
+import type {
+  ClubRating,
+  GameweekProjection,
+  PlayerModel,
+  PlayerProjection,
+  Projections,
 } from '@/types/projection';
 
-import { calculateAvailability, parseReturnDate } from './availability';
+import {
+  calculateAvailability,
+  getFlagDeadlineMs,
+  getFlagProbability,
+  parseReturnDate,
+} from './availability';
 import { calculateClubRatings, calculateFixtureGoals, getClubRating } from './clubRatings';
 import {
   addFixturePoints,
@@ -22,10 +24,10 @@ import {
   createSideForecast,
   type SideForecast,
 } from './fixturePoints';
-import { PARAMETERS, type ModelParameters } from './parameters';
+import { PARAMETERS } from './parameters';
 import { calculatePlayerRates } from './playerRates';
 import { collectRecentMinutes } from './recentMinutes';
-import { calculateSelection } from './selection';
+import { calculateAppearance, calculateSelections, type Selection } from './selection';
 
 export const PROJECTED_GAMEWEEK_COUNT = 5;
 
@@ -39,108 +41,117 @@ export interface ProjectionInputs {
   firstGameweek: number;
 }
 
-interface ClubFixture extends SideForecast {
-  gameweek: number;
+interface ClubFixture {
+  clubId: number;
   kickoffMs: number;
+  side: SideForecast;
 }
 
-function listClubFixtures(
-  fixtures: readonly Fixture[],
-  ratings: ReadonlyMap<number, ClubRating>,
-  parameters: ModelParameters,
-): Map<number, ClubFixture[]> {
-  const fixturesByClubId = new Map<number, ClubFixture[]>();
-  for (const fixture of fixtures) {
-    const { homeGoals, awayGoals } = calculateFixtureGoals(fixture, ratings, parameters);
-    const add = (clubId: number, side: SideForecast): void => {
-      const row = { ...side, gameweek: fixture.gameweek ?? 0, kickoffMs: fixture.kickoffMs ?? 0 };
-      fixturesByClubId.set(clubId, [...(fixturesByClubId.get(clubId) ?? []), row]);
+interface ClubGameweek {
+  gameweek: number;
+  /** The gameweeks since the one that the players' flags refer to. */
+  flagOffset: number;
+  fixtures: ClubFixture[];
+}
+
+function listClubFixtures(fixture: Fixture, ratings: Map<number, ClubRating>): ClubFixture[] {
+  const { homeGoals, awayGoals } = calculateFixtureGoals(fixture, ratings, PARAMETERS);
+  const kickoffMs = fixture.kickoffMs ?? 0;
+  return [
+    { clubId: fixture.homeClubId, kickoffMs, side: createSideForecast(homeGoals, awayGoals) },
+    { clubId: fixture.awayClubId, kickoffMs, side: createSideForecast(awayGoals, homeGoals) },
+  ];
+}
+
+/** Each club's fixtures in each of `gameweekIds`: none in a blank gameweek, two in a double. */
+function buildSchedules(
+  { game, fixtures }: ProjectionInputs,
+  gameweekIds: readonly number[],
+  ratings: Map<number, ClubRating>,
+): Map<number, ClubGameweek[]> {
+  const flagGameweek = findNextGameweek(game)?.id ?? 0;
+  const gameweeks = gameweekIds.map((gameweek) => ({
+    gameweek,
+    flagOffset: gameweek - flagGameweek,
+    fixtures: fixtures
+      .filter((fixture) => fixture.gameweek === gameweek)
+      .flatMap((fixture) => listClubFixtures(fixture, ratings)),
+  }));
+  const clubIds = new Set(game.players.map(({ clubId }) => clubId));
+  return new Map(
+    [...clubIds].map((id) => [
+      id,
+      gameweeks.map((row) => ({
+        ...row,
+        fixtures: row.fixtures.filter(({ clubId }) => clubId === id),
+      })),
+    ]),
+  );
+}
+
+function projectPlayer(
+  model: PlayerModel,
+  selection: Selection,
+  schedule: readonly ClubGameweek[],
+  flagDeadlineMs: number,
+): PlayerProjection {
+  const { player } = selection;
+  const returnMs = parseReturnDate(player.news, flagDeadlineMs);
+  const gameweeks = schedule.map(({ gameweek, flagOffset, fixtures }): GameweekProjection => {
+    const pointsBySource = createEmptyPoints();
+    let expectedMinutes = 0;
+    for (const { kickoffMs, side } of fixtures) {
+      const availability = calculateAvailability(player, flagOffset, kickoffMs, returnMs);
+      const appearance = calculateAppearance(selection, availability, flagOffset);
+      addFixturePoints(pointsBySource, model, appearance, side, PARAMETERS);
+      expectedMinutes += calculateExpectedMinutes(model, appearance);
+    }
+    const expectedPoints = Object.values(pointsBySource).reduce((sum, points) => sum + points, 0);
+    return {
+      gameweek,
+      fixtureCount: fixtures.length,
+      expectedMinutes,
+      expectedPoints,
+      pointsBySource,
     };
-    add(fixture.homeClubId, createSideForecast(homeGoals, awayGoals));
-    add(fixture.awayClubId, createSideForecast(awayGoals, homeGoals));
-  }
-  return fixturesByClubId;
+  });
+  const totalPoints = gameweeks.reduce((sum, row) => sum + row.expectedPoints, 0);
+  return { playerId: player.id, gameweeks, totalPoints };
 }
 
 /** Expected points of every player in each of the next `PROJECTED_GAMEWEEK_COUNT` gameweeks. */
-export function calculateProjections(
-  { game, fixtures, liveGameweeks, firstGameweek }: ProjectionInputs,
-  parameters: ModelParameters = PARAMETERS,
-): Projections {
+export function calculateProjections(inputs: ProjectionInputs): Projections {
+  const { game, fixtures, liveGameweeks, firstGameweek } = inputs;
   const gameweekIds = game.gameweeks
     .map(({ id }) => id)
     .filter((id) => id >= firstGameweek)
     .slice(0, PROJECTED_GAMEWEEK_COUNT);
-  const flagGameweek = findNextGameweek(game)?.id ?? firstGameweek;
-  const ratingsByClubId = calculateClubRatings(game.players, fixtures, parameters);
+  const ratingsByClubId = calculateClubRatings(game.players, PARAMETERS);
+  const schedules = buildSchedules(inputs, gameweekIds, ratingsByClubId);
   const recentMinutes = collectRecentMinutes(liveGameweeks, fixtures);
-  const endedMatchCount = (2 * fixtures.filter((row) => row.hasEnded).length) / game.clubs.length;
-  const fixturesByClubId = listClubFixtures(
-    fixtures.filter(({ gameweek }) => gameweek !== null && gameweekIds.includes(gameweek)),
-    ratingsByClubId,
-    parameters,
-  );
+  const selections = calculateSelections(game, fixtures, recentMinutes, PARAMETERS);
+  const flagDeadlineMs = getFlagDeadlineMs(game);
 
   const playersById = new Map<number, PlayerModel>();
   const byPlayerId = new Map<number, PlayerProjection>();
-  function projectPlayer(player: Player): void {
-    const selection = calculateSelection(
-      player,
-      {
-        recentMinutes: recentMinutes.get(player.id) ?? [],
-        endedMatchCount,
-        entryCount: game.entryCount,
-      },
-      parameters,
-    );
-    const returnMs = parseReturnDate(player.news, findNextGameweek(game)?.deadlineMs ?? 0);
-    const getAppearance = (offset: number, kickoffMs: number): Appearance => {
-      const probability =
-        selection.appearanceProbability *
-        calculateAvailability(player, offset, kickoffMs, returnMs, parameters);
-      return {
-        longProbability: probability * selection.longProbability,
-        shortProbability: probability * (1 - selection.longProbability),
-      };
-    };
+  for (const selection of selections.values()) {
+    const { player } = selection;
+    const { id, clubId, position } = player;
+    const availability = getFlagProbability(player);
     const model: PlayerModel = {
-      playerId: player.id,
-      clubId: player.clubId,
-      position: player.position,
-      rates: calculatePlayerRates(
-        player,
-        getClubRating(ratingsByClubId, player.clubId),
-        parameters,
-      ),
+      playerId: id,
+      clubId,
+      position,
+      rates: calculatePlayerRates(player, getClubRating(ratingsByClubId, clubId), PARAMETERS),
       longMinutes: selection.longMinutes,
-      currentAppearance: getAppearance(0, game.generatedAtMs),
+      currentAppearance: calculateAppearance(selection, availability, 0),
     };
-    const gameweeks = gameweekIds.map((gameweek): GameweekProjection => {
-      const row = {
-        gameweek,
-        fixtureCount: 0,
-        expectedMinutes: 0,
-        expectedPoints: 0,
-        pointsBySource: createEmptyPoints(),
-      };
-      for (const fixture of fixturesByClubId.get(player.clubId) ?? []) {
-        if (fixture.gameweek !== gameweek) continue;
-        const appearance = getAppearance(gameweek - flagGameweek, fixture.kickoffMs);
-        addFixturePoints(row.pointsBySource, model, appearance, fixture, parameters);
-        row.fixtureCount += 1;
-        row.expectedMinutes += calculateExpectedMinutes(model, appearance);
-      }
-      for (const source of POINTS_SOURCES) row.expectedPoints += row.pointsBySource[source];
-      return row;
-    });
-    playersById.set(player.id, model);
-    byPlayerId.set(player.id, {
-      playerId: player.id,
-      gameweeks,
-      totalPoints: gameweeks.reduce((sum, row) => sum + row.expectedPoints, 0),
-    });
+    playersById.set(id, model);
+    byPlayerId.set(
+      id,
+      projectPlayer(model, selection, schedules.get(clubId) ?? [], flagDeadlineMs),
+    );
   }
-  game.players.forEach(projectPlayer);
   return { gameweekIds, byPlayerId, model: { ratingsByClubId, playersById } };
 }
 

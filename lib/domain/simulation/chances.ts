@@ -4,8 +4,9 @@ import type { ScoreIndex } from '@/types/score';
 import type { Chances, SimulatedTeam, TeamChance } from '@/types/simulation';
 
 import { drawMatch } from './drawMatch';
+import { createOutcome, resetOutcome, type PlayerOutcome } from './playerOutcome';
 import { createRandom } from './random';
-import { listRemainingMatches, type PlayerOutcome, type RemainingMatch } from './remainingMatches';
+import { listRemainingMatches, type RemainingMatch } from './remainingMatches';
 import { createTeamScorer } from './teamScorer';
 
 /** Player draws plus team scores per simulation: fewer players left give more trials. */
@@ -28,11 +29,6 @@ interface Competitor {
   levelCount: number;
 }
 
-function resetOutcome(outcome: PlayerOutcome): void {
-  outcome.points = outcome.score.points + outcome.score.unpublishedBonus;
-  outcome.hasMinutes = outcome.score.minutes > 0;
-}
-
 function collectOutcomes(
   teams: readonly SimulatedTeam[],
   index: ScoreIndex,
@@ -41,7 +37,7 @@ function collectOutcomes(
   for (const { playerId } of teams.flatMap(({ picks }) => picks?.picks ?? [])) {
     const score = index.scoresByPlayerId.get(playerId);
     if (!score) return null;
-    outcomesByPlayerId.set(playerId, { score, points: 0, hasMinutes: false });
+    if (!outcomesByPlayerId.has(playerId)) outcomesByPlayerId.set(playerId, createOutcome(score));
   }
   return outcomesByPlayerId;
 }

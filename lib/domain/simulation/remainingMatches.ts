@@ -19,16 +19,10 @@ import type { MatchModel, PlayerModel } from '@/types/projection';
 import type { PlayerScore, ScoreIndex } from '@/types/score';
 
 import { findLine, getMatchMinute, isOnPitch } from './matchProgress';
+import type { PlayerOutcome } from './playerOutcome';
 
 /** The clock stops at 90, so a match that has not ended always has added time left. */
 const MIN_REMAINING_MINUTES = 3;
-
-/** One player's result in the current trial, shared by every team that picked the player. */
-export interface PlayerOutcome {
-  score: PlayerScore;
-  points: number;
-  hasMinutes: boolean;
-}
 
 /** One way in which a player can take part in the rest of a match. */
 export interface Role {
@@ -139,7 +133,11 @@ function prepareMatch(
   const matchMinute = getMatchMinute(index, fixture);
   const fromMinute = Math.min(matchMinute, MATCH_MINUTES - MIN_REMAINING_MINUTES);
   const remainingShare = 1 - fromMinute / MATCH_MINUTES;
-  const { homeGoals, awayGoals } = calculateFixtureGoals(fixture, matchModel.ratingsByClubId);
+  const { homeGoals, awayGoals } = calculateFixtureGoals(
+    fixture,
+    matchModel.ratingsByClubId,
+    PARAMETERS,
+  );
   const home: Side = { remainingGoals: homeGoals * remainingShare, participants: [] };
   const away: Side = { remainingGoals: awayGoals * remainingShare, participants: [] };
 

@@ -3,20 +3,9 @@ import { STARTER_COUNT } from '@/lib/domain/squad/formation';
 import type { EntryPicks } from '@/types/entry';
 import type { PlayerScore, ScoreIndex } from '@/types/score';
 
-import type { PlayerOutcome } from './remainingMatches';
+import type { PlayerOutcome } from './playerOutcome';
 
 const STARTER_BITS = (1 << STARTER_COUNT) - 1;
-
-/** The player at the end of the gameweek, as far as substitutions and the captaincy depend on it. */
-function createFinalScore({ score, hasMinutes }: PlayerOutcome): PlayerScore {
-  const hasPlayed = hasMinutes || score.hasPlayed;
-  return {
-    ...score,
-    hasPlayed,
-    minutes: Number(hasMinutes),
-    status: hasPlayed ? 'finished' : 'didNotPlay',
-  };
-}
 
 /**
  * Returns a function that scores `picks` on the current trial's outcomes.
@@ -32,11 +21,17 @@ export function createTeamScorer(
   index: ScoreIndex,
 ): () => number {
   const multipliersByAbsence = new Map<number, number[]>();
+  const scoresByPlayerId = new Map<number, PlayerScore>();
+  const finalIndex = { ...index, scoresByPlayerId };
 
   function calculateMultipliers(absenceBits: number): number[] {
-    const scoresByPlayerId = new Map<number, PlayerScore>();
-    outcomes.forEach((row) => scoresByPlayerId.set(row.score.playerId, createFinalScore(row)));
-    const score = calculateGameweekScore(picks, { ...index, scoresByPlayerId });
+    outcomes.forEach((row) =>
+      scoresByPlayerId.set(
+        row.score.playerId,
+        row.hasMinutes ? row.scoreWithMinutes : row.scoreWithoutMinutes,
+      ),
+    );
+    const score = calculateGameweekScore(picks, finalIndex);
     const multipliers = score?.picks.map(({ multiplier }) => multiplier) ?? [];
     multipliersByAbsence.set(absenceBits, multipliers);
     return multipliers;
