@@ -113,7 +113,7 @@ function createNextGameweek(
   };
 }
 
-export function createEntry(season: Season, profile: EntryProfile): Entry {
+function createEntry(season: Season, profile: EntryProfile): Entry {
   const chips = scheduleChips(profile, createRandom(profile.id, profile.seed));
   const getGameweek = memoize((gameweek: number): EntryGameweek => {
     const market = { season, gameweek, random: createRandom(profile.id, profile.seed, gameweek) };

@@ -33,7 +33,7 @@ export function isValidFormation(starters: Player[]): boolean {
 }
 
 function sortByPosition(players: Player[]): Player[] {
-  return POSITIONS.flatMap((position) => players.filter((player) => player.position === position));
+  return sortDescending(players, ({ position }) => -POSITION_RULES[position].elementType);
 }
 
 /** Starts the valid formation with the highest ratings. The two highest take the armbands. */

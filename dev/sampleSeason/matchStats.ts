@@ -100,10 +100,10 @@ export function calculateMatchStats(
     }
   }
   const allStats = [...statsByPlayer.values()];
-  for (const [player, stats] of statsByPlayer) {
+  statsByPlayer.forEach((stats, player) => {
     const higherBpsCount = allStats.filter((other) => other.bps > stats.bps).length;
     if (matchMinute >= FIRST_BONUS_MINUTE) stats.bonus = Math.max(0, 3 - higherBpsCount);
-    stats.total_points = sumBy(explainPoints(stats, player.position), ([, points]) => points);
-  }
+    stats.total_points = sumBy(explainPoints(stats, player.position), ({ points }) => points);
+  });
   return statsByPlayer;
 }

@@ -32,6 +32,11 @@ export const EMPTY_STATS = {
 export type PlayerStats = typeof EMPTY_STATS;
 export type StatName = keyof PlayerStats;
 
+interface PointsRow {
+  identifier: StatName;
+  points: number;
+}
+
 const STAT_NAMES = Object.keys(EMPTY_STATS) as StatName[];
 
 export const SCORING = {
@@ -60,21 +65,27 @@ export function sumStats(rows: PlayerStats[]): PlayerStats {
 }
 
 /** The points of one fixture by stat: always `minutes`, and each other stat that scores. */
-export function explainPoints(stats: PlayerStats, position: Position): [StatName, number][] {
+export function explainPoints(stats: PlayerStats, position: Position): PointsRow[] {
   const playPoints = stats.minutes >= 60 ? SCORING.long_play : SCORING.short_play;
   const hasContribution = stats.defensive_contribution >= (position === 'DEF' ? 10 : 12);
-  const rows: [StatName, number][] = [
-    ['minutes', stats.minutes > 0 ? playPoints : 0],
-    ['goals_scored', stats.goals_scored * SCORING.goals_scored[position]],
-    ['assists', stats.assists * SCORING.assists],
-    ['clean_sheets', stats.clean_sheets * SCORING.clean_sheets[position]],
-    ['goals_conceded', Math.floor(stats.goals_conceded / 2) * SCORING.goals_conceded[position]],
-    ['penalties_missed', stats.penalties_missed * SCORING.penalties_missed],
-    ['yellow_cards', stats.yellow_cards * SCORING.yellow_cards],
-    ['red_cards', stats.red_cards * SCORING.red_cards],
-    ['saves', Math.floor(stats.saves / 3) * SCORING.saves],
-    ['defensive_contribution', hasContribution ? SCORING.defensive_contribution[position] : 0],
-    ['bonus', stats.bonus * SCORING.bonus],
+  const rows: PointsRow[] = [
+    { identifier: 'minutes', points: stats.minutes > 0 ? playPoints : 0 },
+    { identifier: 'goals_scored', points: stats.goals_scored * SCORING.goals_scored[position] },
+    { identifier: 'assists', points: stats.assists * SCORING.assists },
+    { identifier: 'clean_sheets', points: stats.clean_sheets * SCORING.clean_sheets[position] },
+    {
+      identifier: 'goals_conceded',
+      points: Math.floor(stats.goals_conceded / 2) * SCORING.goals_conceded[position],
+    },
+    { identifier: 'penalties_missed', points: stats.penalties_missed * SCORING.penalties_missed },
+    { identifier: 'yellow_cards', points: stats.yellow_cards * SCORING.yellow_cards },
+    { identifier: 'red_cards', points: stats.red_cards * SCORING.red_cards },
+    { identifier: 'saves', points: Math.floor(stats.saves / 3) * SCORING.saves },
+    {
+      identifier: 'defensive_contribution',
+      points: hasContribution ? SCORING.defensive_contribution[position] : 0,
+    },
+    { identifier: 'bonus', points: stats.bonus * SCORING.bonus },
   ];
-  return rows.filter(([name, points]) => name === 'minutes' || points !== 0);
+  return rows.filter(({ identifier, points }) => identifier === 'minutes' || points !== 0);
 }

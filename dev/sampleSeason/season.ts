@@ -31,9 +31,9 @@ export type Scores = Map<Player, number>;
 export function sumScores(matches: Map<Player, PlayerStats>[]): Scores {
   const scores: Scores = new Map();
   for (const statsByPlayer of matches) {
-    for (const [player, stats] of statsByPlayer) {
+    statsByPlayer.forEach((stats, player) => {
       scores.set(player, (scores.get(player) ?? 0) + stats.total_points);
-    }
+    });
   }
   return scores;
 }

@@ -10,6 +10,7 @@ import {
 import type { Random } from './random';
 import type { Season } from './season';
 
+export const SQUAD_SIZE = 15;
 export const START_BUDGET = 1000;
 export const MAX_PLAYERS_PER_CLUB = 3;
 /** Budget held back for each unfilled slot of a new squad. */
@@ -77,8 +78,8 @@ export function createSquad(market: Market, retainedPlayerIds: number[]): Squad 
     const ownedCount = players.filter((player) => player.position === position).length;
     return createRange(ownedCount + 1, POSITION_RULES[position].squadCount).map(() => position);
   });
-  for (const [index, position] of market.random.shuffleItems(openSlots).entries()) {
-    const maxPrice = squad.bank - RESERVED_SLOT_BUDGET * (openSlots.length - index - 1);
+  for (const position of market.random.shuffleItems(openSlots)) {
+    const maxPrice = squad.bank - RESERVED_SLOT_BUDGET * (SQUAD_SIZE - players.length - 1);
     const player = pickPurchase(market, position, players, maxPrice, 1);
     if (!player) return createSquad(market, retainedPlayerIds);
     buyPlayer(player);

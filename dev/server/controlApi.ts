@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { MOMENTS } from '../sampleSeason/moments';
+import { MOMENTS } from '@/dev/sampleSeason/moments';
+
 import { createControlPageReply } from './controlPage';
 import { FAULT_KINDS } from './faults';
 import {

@@ -1,4 +1,5 @@
-import { MOMENTS, type Moment } from '../sampleSeason/moments';
+import { MOMENTS, type Moment } from '@/dev/sampleSeason/moments';
+
 import { FAULT_KINDS } from './faults';
 import { createHtmlReply, type Reply } from './http';
 

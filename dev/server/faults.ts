@@ -1,6 +1,7 @@
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 
-import type { Moment } from '../sampleSeason/moments';
+import type { Moment } from '@/dev/sampleSeason/moments';
+
 import {
   addHeaders,
   createHtmlReply,

@@ -1,5 +1,11 @@
-import { getSampleJson } from '../sampleSeason/getSampleResponse';
-import { getMomentTimeMs, MATCH_DAY_MOMENTS, MOMENTS, type Moment } from '../sampleSeason/moments';
+import { getSampleJson } from '@/dev/sampleSeason/getSampleResponse';
+import {
+  getMomentTimeMs,
+  MATCH_DAY_MOMENTS,
+  MOMENTS,
+  type Moment,
+} from '@/dev/sampleSeason/moments';
+
 import { createJsonReply, createJsonTextReply, NOT_FOUND_REPLY, type Reply } from './http';
 import type { Recording } from './recording';
 

@@ -1,4 +1,5 @@
-import { parseApiPath } from '../sampleSeason/apiPath';
+import { parseApiPath } from '@/dev/sampleSeason/apiPath';
+
 import { isAccountPath, type AccountApi } from './account/accountApi';
 import type { FaultTarget } from './faults';
 import { getPreviousMoment, type Game } from './game';

@@ -1,10 +1,10 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { parseApiPath } from '../sampleSeason/apiPath';
-import { createRange } from '../sampleSeason/collections';
-import { createPage } from '../sampleSeason/responses/standings';
-import { DAY_MS, MINUTE_MS } from '../sampleSeason/time';
+import { parseApiPath } from '@/dev/sampleSeason/apiPath';
+import { createRange } from '@/dev/sampleSeason/collections';
+import { createPage } from '@/dev/sampleSeason/responses/standings';
+import { DAY_MS, MINUTE_MS } from '@/dev/sampleSeason/time';
 
 export interface Recording {
   captureTimeMs: number;

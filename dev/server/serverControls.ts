@@ -1,4 +1,5 @@
-import type { Moment } from '../sampleSeason/moments';
+import type { Moment } from '@/dev/sampleSeason/moments';
+
 import { createAccountApi, type AccountApi } from './account/accountApi';
 import { createTokenStore, type TokenStore } from './account/tokenStore';
 import { createFaultList, type FaultList } from './faults';

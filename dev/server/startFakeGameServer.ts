@@ -1,7 +1,8 @@
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { DEFAULT_MOMENT, type Moment } from '../sampleSeason/moments';
+import { DEFAULT_MOMENT, type Moment } from '@/dev/sampleSeason/moments';
+
 import { handleAuthorizationRequest } from './account/authorizationApi';
 import { CONTROL_PREFIX, handleControlRequest } from './controlApi';
 import { resolveOutcome, type Outcome } from './faults';

@@ -24,9 +24,11 @@ function listStatValues(
   club: Club,
   name: StatName,
 ): { value: number; element: number }[] {
-  const rows = [...state.statsByPlayer]
-    .filter(([player, stats]) => player.club === club && stats[name] !== 0)
-    .map(([player, stats]) => ({ value: stats[name], element: player.id }));
+  const rows: { value: number; element: number }[] = [];
+  state.statsByPlayer.forEach((stats, player) => {
+    if (player.club === club && stats[name] !== 0)
+      rows.push({ value: stats[name], element: player.id });
+  });
   return sortDescending(rows, ({ value }) => value);
 }
 

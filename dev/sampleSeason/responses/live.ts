@@ -30,7 +30,7 @@ function formatLiveElement(snapshot: Snapshot, player: Player, gameweek: number)
     },
     explain: matches.map(({ fixture, stats }) => ({
       fixture: fixture.id,
-      stats: explainPoints(stats, player.position).map(([identifier, points]) => ({
+      stats: explainPoints(stats, player.position).map(({ identifier, points }) => ({
         identifier,
         points,
         value: stats[identifier],

@@ -1,6 +1,7 @@
-import { parseApiPath } from '../../sampleSeason/apiPath';
-import { SAMPLE_ENTRY_IDS, SAMPLE_LOGINS } from '../../sampleSeason/sampleIds';
-import { getSnapshot } from '../../sampleSeason/snapshot';
+import { parseApiPath } from '@/dev/sampleSeason/apiPath';
+import { SAMPLE_ENTRY_IDS, SAMPLE_LOGINS } from '@/dev/sampleSeason/sampleIds';
+import { getSnapshot } from '@/dev/sampleSeason/snapshot';
+
 import type { Game } from '../game';
 import {
   createJsonReply,

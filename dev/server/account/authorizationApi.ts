@@ -3,7 +3,8 @@ import { URL } from 'node:url';
 
 import { z } from 'zod';
 
-import { SAMPLE_LOGINS } from '../../sampleSeason/sampleIds';
+import { SAMPLE_LOGINS } from '@/dev/sampleSeason/sampleIds';
+
 import {
   createHtmlReply,
   createJsonReply,

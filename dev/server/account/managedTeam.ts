@@ -3,15 +3,15 @@ import {
   isTransferChip,
   type ChipName,
   type ChipWindow,
-} from '../../sampleSeason/chips';
-import { getItem, sumBy } from '../../sampleSeason/collections';
-import { getEntry, TRANSFER_POINTS_COST } from '../../sampleSeason/entries';
-import { getEntryResults } from '../../sampleSeason/entryResults';
-import { STARTER_COUNT } from '../../sampleSeason/lineup';
-import { calculateSellingPrice, getPrice } from '../../sampleSeason/players';
-import { getDeadlineMs } from '../../sampleSeason/schedule';
-import type { Snapshot } from '../../sampleSeason/snapshot';
-import { formatPreciseTimestamp } from '../../sampleSeason/time';
+} from '@/dev/sampleSeason/chips';
+import { getItem, sumBy } from '@/dev/sampleSeason/collections';
+import { getEntry, TRANSFER_POINTS_COST } from '@/dev/sampleSeason/entries';
+import { getEntryResults } from '@/dev/sampleSeason/entryResults';
+import { STARTER_COUNT } from '@/dev/sampleSeason/lineup';
+import { calculateSellingPrice, getPrice } from '@/dev/sampleSeason/players';
+import { getDeadlineMs } from '@/dev/sampleSeason/schedule';
+import type { Snapshot } from '@/dev/sampleSeason/snapshot';
+import { formatPreciseTimestamp } from '@/dev/sampleSeason/time';
 
 /** The fields of a bootstrap element that the rules read. */
 export interface Element {

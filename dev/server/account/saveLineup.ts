@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-import { isTransferChip } from '../../sampleSeason/chips';
-import { sortDescending } from '../../sampleSeason/collections';
-import { STARTER_COUNT } from '../../sampleSeason/lineup';
-import { POSITION_RULES } from '../../sampleSeason/players';
+import { isTransferChip } from '@/dev/sampleSeason/chips';
+import { sortDescending } from '@/dev/sampleSeason/collections';
+import { STARTER_COUNT } from '@/dev/sampleSeason/lineup';
+import { POSITION_RULES } from '@/dev/sampleSeason/players';
+import { SQUAD_SIZE } from '@/dev/sampleSeason/squad';
+
 import {
   canPlayChip,
   getElement,
@@ -18,8 +20,6 @@ import {
   findViolation,
   type Rule,
 } from './ruleErrors';
-
-const SQUAD_SIZE = 15;
 
 const lineupSchema = z.object({
   chip: z.enum(['bboost', '3xc']).nullable(),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { sumBy } from '../../sampleSeason/collections';
-import { GAME_SETTINGS } from '../../sampleSeason/responses/gameSettings';
+import { sumBy } from '@/dev/sampleSeason/collections';
+import { GAME_SETTINGS } from '@/dev/sampleSeason/responses/gameSettings';
+
 import {
   canPlayChip,
   getElement,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { SAMPLE_LOGINS } from '../../sampleSeason/sampleIds';
+import type { SAMPLE_LOGINS } from '@/dev/sampleSeason/sampleIds';
 
 export type LoginName = keyof typeof SAMPLE_LOGINS;
 type RejectionStatus = 401 | 403;
