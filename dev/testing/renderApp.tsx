@@ -33,9 +33,11 @@ interface RenderOptions extends TestServicesOptions {
 const runtimes: Runtime[] = [];
 
 /** Stops the requests and retries of every app that the test has started. */
-export function stopApps(): void {
+function stopApps(): void {
   runtimes.splice(0).forEach(({ queryClient }) => queryClient.clear());
 }
+
+afterEach(stopApps);
 
 /** Renders the whole app, with its real routes, against `server`. */
 export async function renderApp(

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import 'expo-router/testing-library';
 
 import { configure } from '@testing-library/react-native';
 
@@ -7,5 +8,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
+
+// The router's testing library installs Reanimated's mock, which lacks useReducedMotion.
+jest.requireMock('react-native-reanimated').useReducedMotion = (): boolean => true;
 
 configure({ asyncUtilTimeout: 20_000 });

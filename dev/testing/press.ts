@@ -1,0 +1,6 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for the control with this accessibility label, then presses it. */
+export async function pressByLabel(label: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByLabelText(label));
+}
