@@ -1,0 +1,19 @@
+import type { GameIndex } from '@/types/game';
+import type { Player } from '@/types/player';
+
+export const MIN_COMPARED_COUNT = 2;
+export const MAX_COMPARED_COUNT = 4;
+
+/** Resolves comma-separated ids. Unknown, repeated and surplus ids are dropped. */
+export function parseComparedPlayers(game: GameIndex, idsText: string): Player[] {
+  return [...new Set(idsText.split(',').map(Number))]
+    .flatMap((id) => game.playersById.get(id) ?? [])
+    .slice(0, MAX_COMPARED_COUNT);
+}
+
+/** Removes `playerId` if it is present; otherwise adds it, unless the comparison is full. */
+export function toggleComparedId(playerIds: readonly number[], playerId: number): number[] {
+  return playerIds.includes(playerId)
+    ? playerIds.filter((id) => id !== playerId)
+    : [...playerIds, playerId].slice(0, MAX_COMPARED_COUNT);
+}
