@@ -3,10 +3,13 @@ import Constants from 'expo-constants';
 
 import { GAME_SERVER_PORT } from '@/dev/gameServerPort';
 import { createNetworkStatus } from '@/services/production/createNetworkStatus';
+import { expoCryptography } from '@/services/production/expoCryptography';
 import type { Services } from '@/services/services';
 
 import { createFakeAccountServices } from './createFakeAccountServices';
 import { createFakeMatchDayServices } from './createFakeMatchDayServices';
+import { devSecureStorage } from './devSecureStorage';
+import { FakeSignInPage } from './FakeSignInPage';
 
 /** The services of `npm run dev`: the fake game server runs on the host that serves the bundle. */
 export function createDevServices(): Services {
@@ -18,7 +21,11 @@ export function createDevServices(): Services {
     getDeviceNowMs: () => Date.now(),
     storage: AsyncStorage,
     networkStatus: createNetworkStatus(),
-    ...createFakeAccountServices(serverOrigin),
+    ...createFakeAccountServices(serverOrigin, {
+      secureStorage: devSecureStorage,
+      cryptography: expoCryptography,
+      SignInPage: FakeSignInPage,
+    }),
     ...createFakeMatchDayServices(serverOrigin),
   };
 }

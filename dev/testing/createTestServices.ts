@@ -1,8 +1,4 @@
 import {
-  createFakeAccountServices,
-  type FakeAccountServices,
-} from '@/dev/fakeServices/createFakeAccountServices';
-import {
   createFakeMatchDayServices,
   type FakeMatchDayServices,
 } from '@/dev/fakeServices/createFakeMatchDayServices';
@@ -14,11 +10,12 @@ import { createMemoryStorage, type MemoryStorage } from '@/dev/fakeServices/crea
 import type { FakeGameServer } from '@/dev/server/startFakeGameServer';
 import type { Services } from '@/services/services';
 
+import { createTestAccountServices, type TestAccountServices } from './createTestAccountServices';
 import { createStoredData, type StoredDataOptions } from './storedData';
 
 /** One simulated phone. Passing it to `renderApp` again is a restart. */
 export type TestServices = Services &
-  FakeAccountServices &
+  TestAccountServices &
   FakeMatchDayServices & { storage: MemoryStorage; networkStatus: FakeNetworkStatus };
 
 export interface TestServicesOptions extends StoredDataOptions {
@@ -49,7 +46,7 @@ export function createTestServices(
       ...storedData,
     }),
     networkStatus: createFakeNetworkStatus(isOnline),
-    ...createFakeAccountServices(server.origin),
+    ...createTestAccountServices(server.origin),
     ...createFakeMatchDayServices(server.origin),
   };
 }

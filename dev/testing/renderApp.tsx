@@ -2,6 +2,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
+import { FakeSignInPage } from '@/dev/fakeServices/FakeSignInPage';
 import type { FakeGameServer } from '@/dev/server/startFakeGameServer';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { createRuntime, type Runtime } from '@/lib/runtime/runtime';
@@ -45,7 +46,7 @@ export async function renderApp(
   options: RenderOptions = {},
 ): Promise<RenderedApp> {
   const { path = '/', services = createTestServices(server, options) } = options;
-  const runtime = createRuntime(services);
+  const runtime = createRuntime({ ...services, SignInPage: FakeSignInPage });
   runtimes.push(runtime);
   render(
     <RuntimeContext value={runtime}>

@@ -7,7 +7,7 @@ export type ApiFailure =
   | { kind: 'invalidResponse' }
   | { kind: 'notFound' }
   /** 401 or 403. */
-  | { kind: 'unauthorized' }
+  | { kind: 'unauthorized'; status?: number }
   /** Any other 4xx. */
   | { kind: 'rejected'; status: number; bodyText: string };
 

@@ -1,4 +1,4 @@
-import { create, type AxiosResponse } from 'axios';
+import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { ApiError, type ApiFailure } from './apiError';
 import type { ServerClock } from './serverClock';
@@ -7,12 +7,27 @@ export const REQUEST_TIMEOUT_MS = 20_000;
 /** About three times the largest real response, the bootstrap. */
 const MAX_RESPONSE_BYTES = 6_000_000;
 
+/**
+ * A phone's XMLHttpRequest always follows a redirect, and Android forwards custom headers to it.
+ * Expo's fetch does not when told so. The `http` adapter exists only in Node.
+ */
+const NO_REDIRECT_CONFIG: AxiosRequestConfig = {
+  adapter: ['http', 'fetch'],
+  maxRedirects: 0,
+  // React Native's Request drops the option that maxRedirects sets.
+  fetchOptions: { redirect: 'manual' },
+  // Progress needs a Response that accepts a stream, which React Native's does not.
+  onDownloadProgress: undefined,
+};
+
 export interface HttpRequest {
   method?: 'GET' | 'POST';
   /** Relative to the client's base URL. Ends with a slash before any query string. */
   path: string;
   headers?: Record<string, string>;
   body?: unknown;
+  /** The headers or body hold a token, so a redirect fails the request instead of being followed. */
+  hasCredentials?: boolean;
 }
 
 export interface HttpResponse {
@@ -34,7 +49,7 @@ interface HttpClientOptions {
 
 function classifyFailure({ status, headers, data }: AxiosResponse<string>): ApiFailure {
   if (status === 404) return { kind: 'notFound' };
-  if (status === 401 || status === 403) return { kind: 'unauthorized' };
+  if (status === 401 || status === 403) return { kind: 'unauthorized', status };
   if (status === 429 || status >= 500) {
     return {
       kind: 'unavailable',
@@ -69,6 +84,7 @@ export function createHttpClient({ baseUrl, headers, clock }: HttpClientOptions)
         onDownloadProgress: ({ loaded }) => {
           if (loaded > MAX_RESPONSE_BYTES) controller.abort();
         },
+        ...(request.hasCredentials && NO_REDIRECT_CONFIG),
       })
       .catch((error: Error) => {
         if (controller.signal.aborted) return null;
