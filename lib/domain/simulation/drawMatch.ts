@@ -15,16 +15,21 @@ import {
 import { drawPoisson, roundRandomly, type Random } from './random';
 import type { Participant, RemainingMatch, Role, Side } from './remainingMatches';
 
-function drawRole(participant: Participant, random: Random): void {
-  const { roles } = participant;
-  participant.role = null;
-  participant.drawnConcededCount = 0;
-  participant.drawnGoalCount = 0;
-  participant.drawnAssistCount = 0;
+function drawRole({ roles }: Participant, random: Random): Role | null {
   let remainder = random();
-  for (let index = 0; index < roles.length && remainder >= 0; index += 1) {
-    remainder -= roles[index]?.probability ?? 0;
-    if (remainder < 0) participant.role = roles[index] ?? null;
+  for (const role of roles) {
+    remainder -= role.probability;
+    if (remainder < 0) return role;
+  }
+  return null;
+}
+
+function startTrial({ participants }: Side, random: Random): void {
+  for (const player of participants) {
+    player.role = drawRole(player, random);
+    player.drawnConcededCount = 0;
+    player.drawnGoalCount = 0;
+    player.drawnAssistCount = 0;
   }
 }
 
@@ -32,27 +37,32 @@ function isPlayingAt({ role }: Participant, minute: number): boolean {
   return role !== null && role.fromMinute <= minute && minute < role.toMinute;
 }
 
-/** Selects a player in proportion to `share`. Undefined stands for a player whom no team picked. */
-function drawPlayer(
-  players: readonly Participant[],
-  share: 'goalShare' | 'assistShare',
-  random: Random,
-): Participant | undefined {
-  let remainder = random();
-  return players.find(({ model }) => (remainder -= model.rates[share]) < 0);
+/** Draws the scorer and the assist. A remainder above 0 stands for a player whom no team picked. */
+function creditGoal({ participants }: Side, minute: number, random: Random): void {
+  let goalRemainder = random();
+  let assistRemainder = random();
+  for (const player of participants) {
+    if (!isPlayingAt(player, minute)) continue;
+    const { goalShare, assistShare } = player.model.rates;
+    const isScorer = goalRemainder >= 0 && goalRemainder < goalShare;
+    goalRemainder -= goalShare;
+    if (isScorer) {
+      player.drawnGoalCount += 1;
+      continue;
+    }
+    const shareOfOthersGoals = assistShare / (1 - goalShare);
+    if (assistRemainder >= 0 && assistRemainder < shareOfOthersGoals) player.drawnAssistCount += 1;
+    assistRemainder -= shareOfOthersGoals;
+  }
 }
 
 function drawGoals(attack: Side, defence: Side, fromMinute: number, random: Random): void {
   for (let count = drawPoisson(random, attack.remainingGoals); count > 0; count -= 1) {
     const minute = fromMinute + random() * (MATCH_MINUTES - fromMinute);
-    const attackers = attack.participants.filter((player) => isPlayingAt(player, minute));
-    const scorer = drawPlayer(attackers, 'goalShare', random);
-    const assister = drawPlayer(attackers, 'assistShare', random);
-    if (scorer) scorer.drawnGoalCount += 1;
-    if (assister && assister !== scorer) assister.drawnAssistCount += 1;
-    defence.participants.forEach((player) => {
+    creditGoal(attack, minute, random);
+    for (const player of defence.participants) {
       if (isPlayingAt(player, minute)) player.drawnConcededCount += 1;
-    });
+    }
   }
 }
 
@@ -88,18 +98,23 @@ function drawPoints(player: Participant, role: Role, random: Random): number {
   return points;
 }
 
+function addPoints({ participants }: Side, random: Random): void {
+  for (const player of participants) {
+    if (!player.role) continue;
+    player.outcome.points += drawPoints(player, player.role, random);
+    player.outcome.hasMinutes = true;
+  }
+}
+
 /**
  * Plays the rest of the match once and adds each player's points to their outcome. Goals are drawn
  * per club, so team-mates keep or lose a clean sheet together, and against the opponents' goals.
  */
 export function drawMatch({ home, away, fromMinute }: RemainingMatch, random: Random): void {
-  const participants = home.participants.concat(away.participants);
-  participants.forEach((player) => drawRole(player, random));
+  startTrial(home, random);
+  startTrial(away, random);
   drawGoals(home, away, fromMinute, random);
   drawGoals(away, home, fromMinute, random);
-  participants.forEach((player) => {
-    if (!player.role) return;
-    player.outcome.points += drawPoints(player, player.role, random);
-    player.outcome.hasMinutes = true;
-  });
+  addPoints(home, random);
+  addPoints(away, random);
 }
