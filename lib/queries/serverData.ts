@@ -5,6 +5,7 @@ import type { CacheKey, CacheKeyPredicate } from '@/lib/storage/cacheKey';
 import type { RecordCache } from '@/lib/storage/recordCache';
 
 import { DEFAULT_STALE_TIME_MS } from './networkPolicy';
+import { refetchActiveQueries } from './refetching';
 
 /** Options for `useQuery` and `useQueries`. */
 export interface QueryDefinition<Data> {
@@ -35,6 +36,18 @@ export interface ServerData {
   fetchIfStale: <Data>(query: QueryDefinition<Data>) => Promise<Data>;
   /** Deletes matching records. A screen that still shows one loads it again. */
   remove: (predicate: CacheKeyPredicate) => Promise<void>;
+}
+
+/** Unlike `Query.reset`, this does not bring back the stored copy that the query started with. */
+function clearQuery(query: Query): void {
+  void query.cancel({ silent: true });
+  query.setState({
+    data: undefined,
+    dataUpdatedAt: 0,
+    error: null,
+    status: 'pending',
+    fetchStatus: 'idle',
+  });
 }
 
 export function createServerData(queryClient: QueryClient, recordCache: RecordCache): ServerData {
@@ -77,28 +90,17 @@ export function createServerData(queryClient: QueryClient, recordCache: RecordCa
       const isStale = cachedQuery.isStaleByTime(query.staleTime(cachedQuery));
       return data === undefined || isStale ? fetchFresh(query) : data;
     },
-    remove: (predicate) => {
+    remove: async (predicate) => {
       const removal = recordCache.remove(predicate);
       const queryCache = queryClient.getQueryCache();
-      for (const query of queryCache
-        .getAll()
-        .filter(({ queryKey }) => predicate(queryKey as CacheKey))) {
-        if (query.getObserversCount() === 0) {
-          queryCache.remove(query);
-          continue;
-        }
-        // Query.reset() would bring back the stored copy that the query started with.
-        void query.cancel({ silent: true });
-        query.setState({
-          data: undefined,
-          dataUpdatedAt: 0,
-          error: null,
-          status: 'pending',
-          fetchStatus: 'idle',
-        });
-        void queryClient.refetchQueries({ queryKey: query.queryKey as CacheKey, exact: true });
+      for (const query of queryCache.getAll()) {
+        if (!predicate(query.queryKey as CacheKey)) continue;
+        if (query.getObserversCount() === 0) queryCache.remove(query);
+        else clearQuery(query);
       }
-      return removal;
+      await removal;
+      // By now the screens that depended on the deleted records have unmounted.
+      refetchActiveQueries(queryClient, predicate);
     },
   };
 }
