@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
@@ -33,8 +32,7 @@ export function GameBoundary({ children }: { children: ReactNode }): ReactElemen
       <ActiveTeamContext value={team}>
         <GameUpdates />
         <NotificationRouter />
-        {/* A sheet receives only the contexts above its provider. */}
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        {children}
       </ActiveTeamContext>
     </GameContext>
   );

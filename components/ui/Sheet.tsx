@@ -18,7 +18,7 @@ interface SheetProps {
   isDismissible?: boolean;
 }
 
-/** Children render under `BottomSheetModalProvider` and receive only the contexts above it. */
+/** Children render in a portal: they receive the root contexts, the game and the active team only. */
 export function Sheet({
   isOpen,
   onClose,

@@ -4,6 +4,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {
+  use,
   useCallback,
   useEffect,
   useEffectEvent,
@@ -15,6 +16,7 @@ import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, SPACING } from '@/constants/tokens';
+import { ActiveTeamContext, GameContext } from '@/hooks/useGame';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { SheetBackground, SheetContainer, SheetHandle } from './SheetFrame';
@@ -41,6 +43,8 @@ export function SheetModal({
 }: SheetModalProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const game = use(GameContext);
+  const activeTeam = use(ActiveTeamContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
@@ -106,7 +110,10 @@ export function SheetModal({
         onAccessibilityEscape={isDismissible ? requestClose : undefined}
         style={styles.dialog}
       >
-        {children}
+        {/* The sheet renders in a portal at the root, above these providers. */}
+        <GameContext value={game}>
+          <ActiveTeamContext value={activeTeam}>{children}</ActiveTeamContext>
+        </GameContext>
       </View>
     </BottomSheetModal>
   );

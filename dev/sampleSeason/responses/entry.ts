@@ -90,7 +90,7 @@ export function createEntryResponse(snapshot: Snapshot, entry: Entry): object {
     player_region_iso_code_long: 'ENG',
     joined_time: formatJoinedTime(snapshot, entry.startGameweek),
     years_active: entry.startGameweek === 1 ? 3 : 0,
-    favourite_team: null,
+    favourite_team: 1,
     club_badge_src: null,
     kit: null,
     started_event: entry.startGameweek,
