@@ -11,7 +11,7 @@ const ALLOWED_IMPORTS = {
   components: ['hooks', 'lib', 'services', 'types', 'constants'],
   hooks: ['lib', 'services', 'types', 'constants'],
   widgets: ['lib', 'types', 'constants'],
-  services: ['lib', 'types', 'constants'],
+  services: ['widgets', 'lib', 'types', 'constants'],
   lib: ['services', 'types', 'constants'],
   constants: ['types'],
   types: ['constants'],

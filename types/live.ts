@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const pointsKindSchema = z.enum([
+export const pointsKindSchema = z.enum([
   'minutes',
   'goals',
   'assists',

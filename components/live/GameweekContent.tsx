@@ -64,7 +64,9 @@ export function GameweekContent({
       {view === 'pitch' && score && (
         <LivePitch score={score} index={index} isConfirmed={isConfirmed} />
       )}
-      {view === 'feed' && score && <FeedView score={score} />}
+      {view === 'feed' && score && (
+        <FeedView score={score} index={index} isConfirmed={isConfirmed} />
+      )}
       {view !== 'matches' && !score && (
         <EmptyState
           icon="shirt"

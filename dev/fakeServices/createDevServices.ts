@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 
 import { createFakeAccountServices } from './createFakeAccountServices';
 import { createFakeMatchDayServices } from './createFakeMatchDayServices';
+import { createSamplePushScript } from './samplePushScript';
 import { devSecureStorage } from './devSecureStorage';
 import { FakeSignInPage } from './FakeSignInPage';
 
@@ -26,6 +27,9 @@ export function createDevServices(): Services {
       cryptography: expoCryptography,
       SignInPage: FakeSignInPage,
     }),
-    ...createFakeMatchDayServices(serverOrigin),
+    ...createFakeMatchDayServices({
+      script: createSamplePushScript(Date.now()),
+      onPresent: ({ title, body }) => console.info(`Notification: ${title}\n${body}`),
+    }),
   };
 }

@@ -47,6 +47,6 @@ export function createTestServices(
     }),
     networkStatus: createFakeNetworkStatus(isOnline),
     ...createTestAccountServices(server.origin),
-    ...createFakeMatchDayServices(server.origin),
+    ...createFakeMatchDayServices(),
   };
 }
