@@ -19,7 +19,6 @@ export const myTeamSchema = z.object({
   /** The gameweek's free transfers before `madeTransferCount` is subtracted; null when unlimited. */
   freeTransferLimit: z.number().nullable(),
   madeTransferCount: z.number(),
-  pointsCostPerTransfer: z.number(),
   activeChip: chipNameSchema.nullable(),
   /** The chips whose window contains the gameweek. While one is active, the rest are unavailable. */
   chips: z.array(

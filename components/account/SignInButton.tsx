@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
 
-export function SignInButton(): ReactElement | null {
-  return null;
+import { Button } from '@/components/ui/Button';
+
+import { openSignIn } from './openSignIn';
+
+export function SignInButton(): ReactElement {
+  return <Button variant="secondary" label="Sign in" onPress={openSignIn} />;
 }

@@ -23,6 +23,8 @@ export interface AccountState {
 
 export interface Account {
   state: StoreApi<AccountState>;
+  /** Held during a manager action, so that a second tap starts nothing. */
+  actionLock: StoreApi<{ isLocked: boolean }>;
   tokenApi: TokenApi;
   /** Sends an authenticated request. Rejects as `unauthorized`, unsent, when there is no session. */
   send: SessionClient['send'];
@@ -101,6 +103,7 @@ export function createAccount(runtime: CoreRuntime): Account {
 
   return {
     state,
+    actionLock: createStore<{ isLocked: boolean }>(() => ({ isLocked: false })),
     tokenApi,
     signOut,
     send: async (request, checkBeforeSend) => {

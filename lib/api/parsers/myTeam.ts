@@ -27,7 +27,6 @@ const myTeamResponseSchema = z.object({
     .length(SQUAD_SIZE),
   chips: z.array(chipRowSchema),
   transfers: z.object({
-    cost: z.number(),
     limit: z.number().nullish(),
     made: z.number(),
     bank: z.number(),
@@ -63,7 +62,6 @@ export function parseMyTeam(body: unknown): MyTeam {
     bankTenths: response.transfers.bank,
     freeTransferLimit: response.transfers.limit ?? null,
     madeTransferCount: response.transfers.made,
-    pointsCostPerTransfer: response.transfers.cost,
     activeChip: chips.find(({ status }) => status === 'active')?.chip ?? null,
     chips,
   };

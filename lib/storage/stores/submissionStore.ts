@@ -4,7 +4,7 @@ import type { UserStoreDefinition } from '@/lib/storage/userStore';
 import { submissionSchema } from '@/types/submission';
 
 const submissionStateSchema = z.object({
-  /** At most one per team: written before its POST and removed once the outcome is known. */
+  /** At most one per team and kind: written before its POST and removed once the outcome is known. */
   pendingSubmissions: z.array(
     z.object({ teamId: z.string(), season: z.number(), submission: submissionSchema }),
   ),

@@ -1,0 +1,83 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { navigateBack } from '@/components/shell/navigation';
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { NoticeBar } from '@/components/ui/NoticeBar';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScreenShell } from '@/components/ui/ScreenShell';
+import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { useSignIn } from '@/hooks/account/useSignIn';
+import { useRuntime } from '@/hooks/useRuntime';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+
+import { SIGN_IN_PROBLEMS } from './signInProblems';
+
+export function SignInScreen(): ReactElement {
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  return (
+    <ScreenShell
+      body="fixed"
+      header={<ScreenHeader overline="Official account" title="Sign in" onBack={navigateBack} />}
+    >
+      <SignInAttempt key={attemptIndex} onRetry={() => setAttemptIndex(attemptIndex + 1)} />
+    </ScreenShell>
+  );
+}
+
+function SignInAttempt({ onRetry }: { onRetry: () => void }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { SignInPage } = useRuntime().services;
+  const step = useSignIn();
+  const isSignedIn = step.kind === 'signedIn';
+
+  // An effect, because following the first team must first have changed the available routes.
+  useEffect(() => {
+    if (isSignedIn) navigateBack();
+  }, [isSignedIn]);
+
+  if (step.kind === 'problem') {
+    return (
+      <EmptyState
+        {...SIGN_IN_PROBLEMS[step.problem]}
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    );
+  }
+  if (step.kind !== 'page') {
+    return (
+      <View aria-live="polite" style={styles.progress}>
+        <ActivityIndicator size="large" color={colors.primaryText} />
+        <AppText tone="muted">
+          {step.kind === 'preparing' ? 'Opening the official page…' : 'Finding your team…'}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <>
+      <NoticeBar
+        tone="neutral"
+        icon="lock"
+        message="Use your email and password on the game’s own page. Armband never sees them. Google, Apple and Facebook sign-in may not work."
+      />
+      <View style={styles.page}>
+        <SignInPage request={step.request} onResult={step.onResult} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  progress: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+  page: {
+    flex: 1,
+    marginBottom: SPACING.sm,
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    borderWidth: SIZES.border,
+    borderColor: colors.outline,
+  },
+}));
