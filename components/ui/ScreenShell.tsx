@@ -3,7 +3,6 @@ import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   View,
   type StyleProp,
@@ -13,6 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/tokens';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+
+import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 interface ScreenShellProps {
   children: ReactNode;
@@ -62,15 +63,7 @@ export function ScreenShell({
             scrollEnabled={isScrollEnabled}
             showsVerticalScrollIndicator={false}
             refreshControl={
-              onRefresh && (
-                <RefreshControl
-                  refreshing={isRefreshing}
-                  onRefresh={onRefresh}
-                  tintColor={colors.primaryText}
-                  colors={[colors.primaryText]}
-                  progressBackgroundColor={colors.surfaceRaised}
-                />
-              )
+              onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
             }
           >
             {children}
