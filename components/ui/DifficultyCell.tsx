@@ -78,6 +78,7 @@ export function DifficultyCell({
               variant={isSingle ? 'microStrong' : 'tinyStrong'}
               color={colors?.text}
               numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {label}
             </AppText>

@@ -19,10 +19,16 @@ export interface Action {
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
+  /** False for content wider than the screen, which scaling would visibly displace. */
+  isScaledOnPress?: boolean;
 }
 
 /** The app's only pressable. It holds no animated value, so list rows can use it freely. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  isScaledOnPress = true,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Pressable
@@ -30,7 +36,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressed && !isMotionReduced && styles.scaled,
+        pressed && isScaledOnPress && !isMotionReduced && styles.scaled,
       ]}
       {...pressableProps}
     />

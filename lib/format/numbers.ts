@@ -29,3 +29,8 @@ export function formatOrdinal(value: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatInteger(count)} ${Math.abs(count) === 1 ? singular : plural}`;
 }
+
+/** (7.25, 1) gives "7.3"; (-0.3, 1) gives "−0.3"; (-0.01, 1) gives "0.0". */
+export function formatDecimal(value: number, decimalCount: number): string {
+  return formatSignedNumber(value, decimalCount).replace('+', '');
+}
