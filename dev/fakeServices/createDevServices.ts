@@ -8,9 +8,9 @@ import type { Services } from '@/services/services';
 
 import { createFakeAccountServices } from './createFakeAccountServices';
 import { createFakeMatchDayServices } from './createFakeMatchDayServices';
-import { createSamplePushScript } from './samplePushScript';
 import { devSecureStorage } from './devSecureStorage';
 import { FakeSignInPage } from './FakeSignInPage';
+import { createSamplePushScript } from './samplePushScript';
 
 /** The services of `npm run dev`: the fake game server runs on the host that serves the bundle. */
 export function createDevServices(): Services {
