@@ -1,29 +1,28 @@
 import { useMemo } from 'react';
 
-import { useActiveTeam } from '@/hooks/useGame';
-import { useUserStore } from '@/hooks/useUserStore';
+import { useMyTeamQuery } from '@/hooks/account/useMyTeamQuery';
+import { useActiveTeam, useGame } from '@/hooks/useGame';
+import { findNextGameweek } from '@/lib/domain/game/gameweeks';
+import { deriveManagerSquadState } from '@/lib/domain/squad/managerSquadState';
 
+import { useFreeTransferCorrection } from './useFreeTransferCorrection';
 import { usePublicSquadState, type SquadStateResult } from './usePublicSquadState';
 
-/** The active team's state for the next deadline. */
+/** The active team's state for the next deadline: the manager's own when signed in, else public. */
 export function useSquadState(): SquadStateResult {
-  const team = useActiveTeam();
-  const publicResult = usePublicSquadState(team.entryId);
-  const publicState = publicResult.state;
-  const correctedCount = useUserStore(
-    'plans',
-    ({ freeTransferCorrections }) =>
-      freeTransferCorrections.find(
-        ({ teamId, season, gameweek }) =>
-          teamId === team.id && season === team.season && gameweek === publicState?.gameweek,
-      )?.freeTransferCount,
-  );
-  const state = useMemo(
-    () =>
-      publicState && correctedCount !== undefined
-        ? { ...publicState, freeTransferCount: correctedCount }
-        : publicState,
-    [publicState, correctedCount],
-  );
-  return { ...publicResult, state };
+  const gameweek = findNextGameweek(useGame())?.id ?? null;
+  const { state: publicState, transfers, results } = usePublicSquadState(useActiveTeam().entryId);
+  const myTeamResult = useMyTeamQuery();
+  const { isEnabled: isSignedIn, data: myTeam } = myTeamResult;
+  const correctedCount = useFreeTransferCorrection(gameweek);
+
+  const state = useMemo(() => {
+    if (publicState === undefined) return undefined;
+    if (isSignedIn && gameweek !== null)
+      return myTeam && deriveManagerSquadState(myTeam, gameweek, publicState);
+    if (publicState === null || correctedCount === null) return publicState;
+    return { ...publicState, freeTransferCount: correctedCount };
+  }, [publicState, isSignedIn, myTeam, gameweek, correctedCount]);
+
+  return { state, transfers, results: [myTeamResult, ...results] };
 }

@@ -1,6 +1,7 @@
 import { getRandomBytes } from 'expo-crypto';
 import { v4 as createUuid } from 'uuid';
 
+import { dropSubmittedMoves } from '@/lib/domain/plans/completedMoves';
 import {
   deletePlan,
   findActivePlan,
@@ -83,9 +84,19 @@ export function saveSteps(
   });
 }
 
-/** Stores a plan from which the submitted moves have been removed. This cannot be undone. */
-export function saveSubmittedPlan({ stores }: CoreRuntime, plan: TransferPlan): void {
-  stores.plans.setState((state) => savePlanWithoutUndo(state, plan));
+/** Removes the moves that the game has accepted from the active plan. This cannot be undone. */
+export function completeMoves(
+  { stores }: CoreRuntime,
+  team: FollowedTeam,
+  gameweek: number,
+  moves: readonly Move[],
+): void {
+  stores.plans.setState((state) => {
+    const plan = findActivePlan(state, team);
+    if (!plan) return state;
+    const steps = dropSubmittedMoves(plan.steps, gameweek, moves);
+    return savePlanWithoutUndo(state, { ...plan, steps });
+  });
 }
 
 export function renamePlan({ stores }: CoreRuntime, plan: TransferPlan, name: string): void {

@@ -1,5 +1,1 @@
-import type { ReactElement } from 'react';
-
-export default function TransfersRoute(): ReactElement | null {
-  return null;
-}
+export { TransfersScreen as default } from '@/components/transfers/TransfersScreen';

@@ -44,7 +44,9 @@ export function evaluateMoves(
     const seller = openingSquad.members.find(({ playerId }) => playerId === move.outId);
     const purchase = move.inId === null ? undefined : game.playersById.get(move.inId);
     const isOwned = seller !== undefined && members.includes(seller);
-    const error = isOwned ? findPurchaseError(game, members, move) : 'notInSquad';
+    const error = isOwned
+      ? findPurchaseError(game, [...openingSquad.members, ...members], move)
+      : 'notInSquad';
     moves.push({
       ...move,
       sellPriceTenths: seller?.sellPriceTenths ?? null,

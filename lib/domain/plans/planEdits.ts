@@ -1,4 +1,5 @@
-import type { ChipName, GameIndex } from '@/types/game';
+import { hasPlayer, type Squad } from '@/lib/domain/squad/squadState';
+import type { GameIndex } from '@/types/game';
 import type { PlannedMove, PlanStep } from '@/types/plan';
 
 export function getStep(steps: readonly PlanStep[], gameweek: number): PlanStep {
@@ -33,28 +34,29 @@ export function cancelMove(step: PlanStep, outId: number): PlanStep {
 }
 
 /**
- * Sells `outId` and buys `inId`, or leaves a vacancy when `inId` is null. A player who is sold and
- * bought in the same gameweek never left the squad, so the two moves merge.
+ * Adds `move`, or replaces the one that sells the same player. A player who is both sold and bought
+ * in a gameweek does not change hands, so the two moves merge into one.
+ *
+ * @param openingSquad The squad before the moves of `step`.
  */
-export function setMove(
-  game: GameIndex,
-  step: PlanStep,
-  outId: number,
-  inId: number | null,
-): PlanStep {
+export function setMove(openingSquad: Squad, step: PlanStep, move: PlannedMove): PlanStep {
+  const { outId, inId, inPriceTenths } = move;
   if (inId === outId) return cancelMove(step, outId);
 
-  const sale = step.moves.find((move) => move.outId === inId);
-  if (sale) return setMove(game, cancelMove(step, sale.outId), outId, sale.inId);
+  const purchase = step.moves.find(
+    (other) => other.inId === outId && hasPlayer(openingSquad, other.outId),
+  );
+  if (purchase && !hasPlayer(openingSquad, outId))
+    return setMove(openingSquad, step, { ...purchase, inId, inPriceTenths });
 
-  const move = createMove(game, outId, inId);
-  const isNew = step.moves.every((other) => other.outId !== outId);
-  const moves = isNew
-    ? [...step.moves, move]
-    : step.moves.map((other) => (other.outId === outId ? move : other));
+  const sale = step.moves.find((other) => other.outId === inId);
+  if (sale && hasPlayer(openingSquad, sale.outId)) {
+    const mergedMove = { ...move, inId: sale.inId, inPriceTenths: sale.inPriceTenths };
+    return setMove(openingSquad, cancelMove(step, sale.outId), mergedMove);
+  }
+
+  const moves = step.moves.some((other) => other.outId === outId)
+    ? step.moves.map((other) => (other.outId === outId ? move : other))
+    : [...step.moves, move];
   return { ...step, moves };
-}
-
-export function setChip(step: PlanStep, chip: ChipName | null): PlanStep {
-  return { ...step, chip };
 }

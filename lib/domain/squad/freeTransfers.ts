@@ -4,6 +4,8 @@ import type { ChipName } from '@/types/game';
 import { findPlayedChip, isTransferChip } from './chips';
 
 export const MAX_FREE_TRANSFER_COUNT = 5;
+/** Per gameweek, unless transfers are unlimited. */
+export const MAX_TRANSFER_COUNT = 20;
 export const POINTS_PER_EXTRA_TRANSFER = 4;
 
 /** One gameweek's transfers. */

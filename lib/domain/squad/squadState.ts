@@ -33,3 +33,7 @@ export interface SquadState extends Squad, ChipHistory {
   /** The squad before any transfer of `gameweek`. A free hit in `gameweek` reverts to it. */
   openingSquad: Squad;
 }
+
+export function hasPlayer({ members }: Squad, playerId: number): boolean {
+  return members.some((member) => member.playerId === playerId);
+}

@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { openPlayerDetail } from '@/components/shell/navigation';
+import { PlayerShirt } from '@/components/shell/PlayerShirt';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextButton } from '@/components/ui/TextButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { SIZES, SPACING } from '@/constants/tokens';
+import { useGame } from '@/hooks/useGame';
+import type { MoveEvaluation } from '@/lib/domain/plans/evaluateMoves';
+import type { MoveProblem } from '@/lib/domain/plans/planProblems';
+import { formatPrice } from '@/lib/format/numbers';
+
+import { describeMoveProblem, getPlayerName } from './describePlan';
+import { PlayerSummary } from './PlayerSummary';
+
+interface MoveRowProps {
+  move: MoveEvaluation;
+  problem: MoveProblem | null;
+  isLocked: boolean;
+  onChoose: () => void;
+  onCancel: () => void;
+}
+
+interface MoveSideProps {
+  playerId: number;
+  action: 'Sell' | 'Buy';
+  priceTenths: number | null;
+}
+
+function MoveSide({ playerId, action, priceTenths }: MoveSideProps): ReactElement {
+  const game = useGame();
+  const player = game.playersById.get(playerId);
+  const name = getPlayerName(game, playerId);
+  const price = priceTenths === null ? '' : ` ${formatPrice(priceTenths)}`;
+  return (
+    <Touchable
+      accessibilityLabel={`${action} ${name}${price}`}
+      disabled={!player}
+      onPress={() => openPlayerDetail(playerId)}
+      style={styles.side}
+    >
+      {player && <PlayerShirt player={player} size={SIZES.shirt} />}
+      <PlayerSummary name={name} detail={action + price} />
+    </Touchable>
+  );
+}
+
+export function MoveRow({
+  move,
+  problem,
+  isLocked,
+  onChoose,
+  onCancel,
+}: MoveRowProps): ReactElement {
+  const game = useGame();
+  const outName = getPlayerName(game, move.outId);
+  return (
+    <View>
+      <View style={styles.row}>
+        <MoveSide playerId={move.outId} action="Sell" priceTenths={move.sellPriceTenths} />
+        <Icon name="arrow-right" size={SIZES.iconSmall} tone={problem ? 'error' : 'primary'} />
+        {move.inId === null ? (
+          <TextButton
+            label="Choose"
+            icon="plus"
+            accessibilityLabel={`Choose a replacement for ${outName}`}
+            isDisabled={isLocked || move.error !== null}
+            onPress={onChoose}
+            style={styles.side}
+          />
+        ) : (
+          <MoveSide playerId={move.inId} action="Buy" priceTenths={move.purchasePriceTenths} />
+        )}
+        <View style={styles.cancel}>
+          <IconButton
+            variant="plain"
+            icon="xmark"
+            accessibilityLabel={`Cancel the sale of ${outName}`}
+            isDisabled={isLocked}
+            onPress={onCancel}
+          />
+        </View>
+      </View>
+      {problem && (
+        <View style={styles.problem}>
+          <Icon name="circle-exclamation" size={SIZES.iconSmall} tone="error" />
+          <AppText variant="micro" tone="error" style={styles.problemText}>
+            {describeMoveProblem(game, move, problem)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.md },
+  side: {
+    flex: 1,
+    minHeight: SIZES.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  cancel: { marginLeft: -SPACING.sm },
+  problem: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  problemText: { flexShrink: 1 },
+});

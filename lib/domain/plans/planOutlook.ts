@@ -1,0 +1,67 @@
+import { listClubFixtures, type ClubSchedule } from '@/lib/domain/fixtures/clubSchedule';
+import { selectBestLineup } from '@/lib/domain/projections/bestLineup';
+import { getExpectedPoints } from '@/lib/domain/projections/projections';
+import { SQUAD_SIZE } from '@/lib/domain/squad/formation';
+import type { GameIndex } from '@/types/game';
+import type { Player } from '@/types/player';
+import type { Projections } from '@/types/projection';
+
+import type { StepEvaluation } from './evaluatePlan';
+
+export interface FixtureCounts {
+  /** Players with no fixture. */
+  blankCount: number;
+  /** Players with two fixtures or more. */
+  doubleCount: number;
+}
+
+/** The squad's players in slot order, including those of `step.vacantIds`. */
+export function listSquadPlayers(game: GameIndex, step: StepEvaluation): Player[] {
+  return step.squad.members.flatMap(({ playerId }) => game.playersById.get(playerId) ?? []);
+}
+
+export function countBlanksAndDoubles(
+  game: GameIndex,
+  schedule: ClubSchedule,
+  step: StepEvaluation,
+): FixtureCounts {
+  const fixtureCounts = listSquadPlayers(game, step)
+    .filter(({ id }) => !step.vacantIds.includes(id))
+    .map(({ clubId }) => listClubFixtures(schedule, clubId, step.gameweek).length);
+  return {
+    blankCount: fixtureCounts.filter((count) => count === 0).length,
+    doubleCount: fixtureCounts.filter((count) => count > 1).length,
+  };
+}
+
+/**
+ * The expected points of the best lineup with the gameweek's chip, less the transfer cost. Null when
+ * `projections` does not cover the gameweek.
+ */
+export function calculateStepPoints(
+  game: GameIndex,
+  projections: Projections,
+  step: StepEvaluation,
+): number | null {
+  const players = listSquadPlayers(game, step);
+  if (!projections.gameweekIds.includes(step.gameweek) || players.length < SQUAD_SIZE) return null;
+
+  const getPoints = (playerId: number): number =>
+    getExpectedPoints(projections, playerId, step.gameweek);
+  const { totalPoints, benchIds, captainId } = selectBestLineup(
+    players.map(({ id, position }) => ({ playerId: id, position, expectedPoints: getPoints(id) })),
+  );
+  const benchIdsInPlay = step.chip === 'bboost' ? benchIds : [];
+  const benchPoints = benchIdsInPlay.reduce((sum, playerId) => sum + getPoints(playerId), 0);
+  const tripleCaptainPoints = step.chip === '3xc' ? getPoints(captainId) : 0;
+  return totalPoints + benchPoints + tripleCaptainPoints - step.transferPointsCost;
+}
+
+/** The sum of `calculateStepPoints` over the gameweeks that `projections` covers. */
+export function calculatePlanPoints(
+  game: GameIndex,
+  projections: Projections,
+  steps: readonly StepEvaluation[],
+): number {
+  return steps.reduce((sum, step) => sum + (calculateStepPoints(game, projections, step) ?? 0), 0);
+}
