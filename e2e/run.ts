@@ -13,7 +13,7 @@ function runTests(appUrl: string): Promise<number> {
 }
 
 async function runTestsOnWebBuild(): Promise<number> {
-  const exportArgs = ['export', 'dev', '--platform', 'web', '--output-dir', WEB_BUILD_DIRECTORY];
+  const exportArgs = ['export', '--platform', 'web', '--output-dir', WEB_BUILD_DIRECTORY, 'dev'];
   const exitCode = await runExpo(exportArgs);
   if (exitCode !== 0) return exitCode;
 
