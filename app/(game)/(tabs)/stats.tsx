@@ -1,5 +1,1 @@
-import type { ReactElement } from 'react';
-
-export default function StatsRoute(): ReactElement | null {
-  return null;
-}
+export { StatsScreen as default } from '@/components/stats/StatsScreen';

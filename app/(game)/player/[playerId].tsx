@@ -1,5 +1,1 @@
-import type { ReactElement } from 'react';
-
-export default function PlayerRoute(): ReactElement | null {
-  return null;
-}
+export { PlayerDetailScreen as default } from '@/components/players/detail/PlayerDetailScreen';

@@ -22,6 +22,20 @@ export const STAT_IDS = [
 ] as const;
 export type StatId = (typeof STAT_IDS)[number];
 
+/** The season totals that are listed below a player's headline figures. */
+export const SEASON_STAT_IDS: readonly StatId[] = [
+  'minutes',
+  'goals',
+  'expectedGoals',
+  'assists',
+  'expectedAssists',
+  'cleanSheets',
+  'defensiveContribution',
+  'bonus',
+  'ictIndex',
+  'pointsPerMillion',
+];
+
 type StatReader = (player: Player, projections: Projections | undefined) => number | undefined;
 
 const STAT_READERS: Record<StatId, StatReader> = {

@@ -28,6 +28,11 @@ export function getPriceTrend({ expectedChange, progressPct }: PricePrediction):
   return { direction, progressPct: Math.max(0, direction === 'up' ? progressPct : -progressPct) };
 }
 
+/** False when the lock ends before a projected change, which then takes precedence. */
+export function isPriceLocked({ lockedUntilMs, expectedChange }: PricePrediction): boolean {
+  return lockedUntilMs !== null && expectedChange === null;
+}
+
 function getChangeOrder({ expectedChange }: PricePrediction): number {
   return expectedChange ? (expectedChange.timeMs ?? 0) : Number.MAX_SAFE_INTEGER;
 }
@@ -54,7 +59,7 @@ export function buildPriceLists(players: readonly Player[], context: PriceContex
     risers: movers.filter(({ prediction }) => getPriceTrend(prediction).direction === 'up'),
     fallers: movers.filter(({ prediction }) => getPriceTrend(prediction).direction === 'down'),
     locked: records
-      .filter(({ prediction }) => prediction.lockedUntilMs !== null && !prediction.expectedChange)
+      .filter(({ prediction }) => isPriceLocked(prediction))
       .sort((first, second) => second.player.ownershipPct - first.player.ownershipPct),
   };
 }

@@ -1,0 +1,1 @@
+export { PlayerComparisonScreen as default } from '@/components/players/comparison/PlayerComparisonScreen';

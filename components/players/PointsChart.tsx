@@ -1,0 +1,121 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import Svg, { G, Rect, Text } from 'react-native-svg';
+
+import { AppText } from '@/components/ui/AppText';
+import { SPACING } from '@/constants/tokens';
+import { TYPOGRAPHY } from '@/constants/typography';
+import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
+import { useTheme } from '@/hooks/useTheme';
+import type { GameweekPoints } from '@/lib/domain/players/pointsHistory';
+import { formatCount, formatInteger } from '@/lib/format/numbers';
+
+const MIN_COLUMN_WIDTH = 26;
+const MAX_COLUMN_WIDTH = 44;
+const MIN_BAR_HEIGHT = 2;
+/** From this score a bar is highlighted. It is also the least that the scale covers. */
+const HIGH_POINTS = 10;
+
+interface PointsChartProps {
+  history: readonly GameweekPoints[];
+  /** The height of the tallest possible bar. */
+  barHeight: number;
+  /** The rows that set the scale, so that several charts can share one. */
+  scaleRows?: readonly GameweekPoints[];
+}
+
+/** One bar per gameweek. It opens on the latest and scrolls back through the season. */
+export function PointsChart({
+  history,
+  barHeight,
+  scaleRows = history,
+}: PointsChartProps): ReactElement {
+  const { colors } = useTheme();
+  const fontScale = useDenseFontScale();
+  const scrollRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+
+  if (history.length === 0) {
+    return (
+      <AppText variant="caption" tone="muted">
+        No matches played this season yet
+      </AppText>
+    );
+  }
+
+  const fittingCount = Math.max(1, Math.floor(viewportWidth / (MIN_COLUMN_WIDTH * fontScale)));
+  const columnWidth = Math.min(
+    viewportWidth / Math.min(fittingCount, history.length),
+    MAX_COLUMN_WIDTH,
+  );
+  const maxPoints = Math.max(HIGH_POINTS, ...scaleRows.map(({ points }) => points));
+  const labelHeight = TYPOGRAPHY.micro.lineHeight * fontScale + SPACING.xs;
+  const baselineY = labelHeight + barHeight;
+  const textProps = {
+    textAnchor: 'middle',
+    fontSize: TYPOGRAPHY.micro.fontSize * fontScale,
+  } as const;
+
+  function getBarColor(points: number): string {
+    if (points < 0) return colors.error;
+    return points >= HIGH_POINTS ? colors.primary : colors.outlineStrong;
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      accessibilityLabel={history
+        .map(({ gameweek, points }) => `Gameweek ${gameweek}, ${formatCount(points, 'point')}`)
+        .reverse()
+        .join('. ')}
+      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+    >
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      >
+        <Svg width={columnWidth * history.length} height={baselineY + labelHeight}>
+          {viewportWidth > 0 &&
+            history.map(({ gameweek, points }, index) => {
+              const height = Math.max(MIN_BAR_HEIGHT, (points / maxPoints) * barHeight);
+              const centerX = (index + 0.5) * columnWidth;
+              const barWidth = columnWidth - SPACING.xs;
+              return (
+                <G key={gameweek}>
+                  <Text
+                    {...textProps}
+                    x={centerX}
+                    y={baselineY - height - SPACING.xs}
+                    fill={points < 0 ? colors.error : colors.onSurface}
+                    fontFamily={TYPOGRAPHY.numberMicro.fontFamily}
+                  >
+                    {formatInteger(points)}
+                  </Text>
+                  <Rect
+                    x={centerX - barWidth / 2}
+                    y={baselineY - height}
+                    width={barWidth}
+                    height={height}
+                    rx={Math.min(SPACING.xs, height / 2)}
+                    fill={getBarColor(points)}
+                  />
+                  <Text
+                    {...textProps}
+                    x={centerX}
+                    y={baselineY + labelHeight - SPACING.xxs}
+                    fill={colors.onSurfaceVariant}
+                    fontFamily={TYPOGRAPHY.micro.fontFamily}
+                  >
+                    {gameweek}
+                  </Text>
+                </G>
+              );
+            })}
+        </Svg>
+      </ScrollView>
+    </View>
+  );
+}
