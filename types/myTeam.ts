@@ -25,7 +25,6 @@ export const myTeamSchema = z.object({
     z.object({
       chip: chipNameSchema,
       status: z.enum(['available', 'active', 'played', 'unavailable']),
-      playedGameweek: z.number().nullable(),
     }),
   ),
 });

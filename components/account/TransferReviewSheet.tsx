@@ -9,7 +9,7 @@ import type { TransferChip } from '@/lib/domain/squad/chips';
 import type { TransferReview } from '@/lib/domain/submissions/transferReview';
 import { CHIP_LABELS } from '@/lib/format/labels';
 import { formatCount } from '@/lib/format/numbers';
-import { formatQuoteChange, formatTransferError } from '@/lib/format/transferReview';
+import { describeQuoteChange, describeTransferError } from './describeReview';
 import { submitTransfers } from '@/lib/manager/managerActions';
 import type { TransferQuote } from '@/types/submission';
 
@@ -37,7 +37,7 @@ export function TransferReviewSheet({
   const team = useActiveTeam();
   const isOnline = useIsOnline();
   const { quote, changes, error } = review;
-  const errorMessage = error ? formatTransferError(game, error) : isOnline ? null : 'Offline';
+  const errorMessage = error ? describeTransferError(game, error) : isOnline ? null : 'Offline';
 
   return (
     <ConfirmSheet
@@ -57,7 +57,7 @@ export function TransferReviewSheet({
           icon="arrows-rotate"
           message={[
             'Changed since you planned this:',
-            ...changes.map((change) => formatQuoteChange(game, change)),
+            ...changes.map((change) => describeQuoteChange(game, change)),
           ].join('\n')}
         />
       )}

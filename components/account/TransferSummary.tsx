@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerShirt } from '@/components/shell/PlayerShirt';
-import { AppText } from '@/components/ui/AppText';
+import { PlayerSummary } from '@/components/transfers/PlayerSummary';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -11,7 +11,7 @@ import { StatRow } from '@/components/ui/StatRow';
 import { SIZES, SPACING } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { formatCount, formatInteger, formatPrice } from '@/lib/format/numbers';
-import { formatPlayerName } from '@/lib/format/transferReview';
+import { getPlayerName } from '@/components/transfers/describePlan';
 import type { PricedMove } from '@/types/submission';
 
 interface TransferSummaryProps {
@@ -65,7 +65,7 @@ function MoveLine({ move }: { move: PricedMove }): ReactElement {
   return (
     <View
       accessible
-      accessibilityLabel={`Sell ${formatPlayerName(game, move.outId)} for ${sellPrice} and buy ${formatPlayerName(game, move.inId)} for ${purchasePrice}`}
+      accessibilityLabel={`Sell ${getPlayerName(game, move.outId)} for ${sellPrice} and buy ${getPlayerName(game, move.inId)} for ${purchasePrice}`}
       style={styles.row}
     >
       <MoveSide playerId={move.outId} caption={`Sell ${sellPrice}`} />
@@ -81,14 +81,7 @@ function MoveSide({ playerId, caption }: { playerId: number; caption: string }):
   return (
     <View style={styles.side}>
       {player && <PlayerShirt player={player} size={SIZES.shirt} />}
-      <View style={styles.texts}>
-        <AppText variant="captionStrong" numberOfLines={2}>
-          {formatPlayerName(game, playerId)}
-        </AppText>
-        <AppText variant="micro" tone="muted">
-          {caption}
-        </AppText>
-      </View>
+      <PlayerSummary name={getPlayerName(game, playerId)} detail={caption} />
     </View>
   );
 }
@@ -100,8 +93,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
   },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  texts: { flex: 1 },
 });

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ApiError } from '@/lib/api/apiError';
 import { createHttpClient } from '@/lib/api/httpClient';
 import { createServerClock } from '@/lib/api/serverClock';
 import { createTokenApi, type TokenApi, type Tokens } from '@/lib/api/tokenApi';
@@ -8,7 +7,7 @@ import type { CoreRuntime } from '@/lib/runtime/coreRuntime';
 import { selectTeamByEntry } from '@/lib/teams/teamSelectors';
 import type { FollowedTeam } from '@/types/team';
 
-import { createSessionClient, type SessionClient } from './sessionClient';
+import { createSessionClient, TokenError, type SessionClient } from './sessionClient';
 import { createSessionStorage, type Session } from './sessionStorage';
 
 /** The cache key kind of the only record that needs a token. */
@@ -108,7 +107,7 @@ export function createAccount(runtime: CoreRuntime): Account {
     signOut,
     send: async (request, checkBeforeSend) => {
       if (!client)
-        throw new ApiError({ kind: 'unauthorized' }, `No session for path=${request.path}`);
+        throw new TokenError({ kind: 'unauthorized' }, `No session for path=${request.path}`);
       return client.send(request, checkBeforeSend);
     },
     restore: async () => {

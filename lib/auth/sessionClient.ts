@@ -41,7 +41,7 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
   }
 
   function assertOpen(): void {
-    if (isClosed) throw new ApiError({ kind: 'unauthorized' }, 'The session is closed');
+    if (isClosed) throw new TokenError({ kind: 'unauthorized' }, 'The session is closed');
   }
 
   async function rotateTokens(): Promise<void> {

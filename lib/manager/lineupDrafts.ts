@@ -1,6 +1,9 @@
+import { resolveLineupChip } from '@/lib/domain/lineup/editedTeam';
+import { isSameLineup } from '@/lib/domain/lineup/lineup';
 import type { CoreRuntime } from '@/lib/runtime/coreRuntime';
 import type { LineupDraftState } from '@/lib/storage/stores/lineupDraftStore';
 import type { LineupEdits } from '@/types/lineup';
+import type { Submission } from '@/types/submission';
 import type { FollowedTeam } from '@/types/team';
 
 export const NO_EDITS: LineupEdits = { lineup: null, chipChoice: 'unchanged' };
@@ -16,6 +19,24 @@ export function selectLineupEdits(
         draft.teamId === team.id && draft.season === team.season && draft.gameweek === gameweek,
     ) ?? NO_EDITS
   );
+}
+
+/** Drops the edits that `saved` has made permanent. Edits made since it was sent stay. */
+export function removeSavedEdits(
+  runtime: CoreRuntime,
+  team: FollowedTeam,
+  saved: Submission,
+): void {
+  if (saved.kind !== 'lineup') return;
+  const { lineup, chipChoice } = selectLineupEdits(
+    runtime.stores.lineupDrafts.getState(),
+    team,
+    saved.gameweek,
+  );
+  setLineupEdits(runtime, team, saved.gameweek, {
+    lineup: lineup && isSameLineup(lineup, saved.lineup) ? null : lineup,
+    chipChoice: resolveLineupChip(chipChoice, saved.chip) === saved.chip ? 'unchanged' : chipChoice,
+  });
 }
 
 /** Replaces the team's draft, including one of an earlier gameweek. */

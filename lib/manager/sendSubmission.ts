@@ -5,6 +5,7 @@ import { ApiError } from '@/lib/api/apiError';
 import { postSubmission } from '@/lib/api/managerApi';
 import { parseRejection } from '@/lib/api/parsers/rejection';
 import { TokenError } from '@/lib/auth/sessionClient';
+import { findGameweek } from '@/lib/domain/game/gameweeks';
 import { isOpenForChanges, isSubmissionApplied } from '@/lib/domain/submissions/submissionRules';
 import { reloadMyTeam } from '@/lib/queries/managerQueries';
 import type { Runtime } from '@/lib/runtime/runtime';
@@ -33,9 +34,13 @@ export async function readOutcome(
 ): Promise<ActionResult> {
   const myTeam = await reloadMyTeam(runtime, team, submission.gameweek).catch(() => null);
   if (!myTeam) return { kind: 'unknown' };
-  if (isSubmissionApplied(game, myTeam, submission)) return { kind: 'applied', submission, myTeam };
-  const isOpen = isOpenForChanges(game, submission.gameweek, runtime.clock.getNowMs());
-  return { kind: isOpen ? 'notApplied' : 'unconfirmed' };
+
+  const isApplied = isSubmissionApplied(game, myTeam, submission);
+  const isLate =
+    runtime.clock.getNowMs() >= (findGameweek(game, submission.gameweek)?.deadlineMs ?? 0);
+  // After the deadline, a matching lineup can belong to the following gameweek.
+  if (isLate && (!isApplied || submission.kind === 'lineup')) return { kind: 'unconfirmed' };
+  return isApplied ? { kind: 'applied', submission, myTeam } : { kind: 'notApplied' };
 }
 
 async function readOutcomeTwice(

@@ -1,5 +1,1 @@
-import type { ReactElement } from 'react';
-
-export default function PickTeamRoute(): ReactElement | null {
-  return null;
-}
+export { PickTeamScreen as default } from '@/components/lineup/PickTeamScreen';

@@ -8,7 +8,6 @@ import { parseChipName } from './fields';
 const chipRowSchema = z.object({
   name: z.string(),
   status_for_entry: z.string().nullish(),
-  played_by_entry: z.array(z.number()).nullish(),
   is_pending: z.boolean().nullish(),
 });
 
@@ -44,8 +43,7 @@ export function parseMyTeam(body: unknown): MyTeam {
   const response = myTeamResponseSchema.parse(body);
   const chips = response.chips.flatMap((row) => {
     const chip = parseChipName(row.name);
-    const playedGameweek = row.played_by_entry?.at(-1) ?? null;
-    return chip ? [{ chip, status: mapChipStatus(row), playedGameweek }] : [];
+    return chip ? [{ chip, status: mapChipStatus(row) }] : [];
   });
 
   return {

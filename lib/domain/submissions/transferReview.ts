@@ -2,12 +2,11 @@ import { countPlayersByClub, MAX_PLAYERS_PER_CLUB } from '@/lib/domain/squad/clu
 import {
   calculateTransferPointsCost,
   countRemainingFreeTransfers,
+  MAX_TRANSFER_COUNT,
 } from '@/lib/domain/squad/freeTransfers';
 import type { ChipName, GameIndex } from '@/types/game';
 import type { MyTeam } from '@/types/myTeam';
 import type { PricedMove, TransferQuote } from '@/types/submission';
-
-export const MAX_TRANSFERS_PER_GAMEWEEK = 20;
 
 export type QuoteChange =
   | { kind: 'sellPrice' | 'purchasePrice'; playerId: number; before: number; after: number }
@@ -127,7 +126,7 @@ function findTransferError(
     return { kind: 'clubLimit', clubId: largestClub.clubId };
 
   const isCapped = countFreeTransfers(myTeam, chip) !== null;
-  return isCapped && myTeam.madeTransferCount + moves.length > MAX_TRANSFERS_PER_GAMEWEEK
+  return isCapped && myTeam.madeTransferCount + moves.length > MAX_TRANSFER_COUNT
     ? { kind: 'overCap' }
     : null;
 }
