@@ -1,17 +1,19 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { router, useSegments } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-
-function openPath(path: string): void {
-  // Screens above the tabs are closed first; otherwise the tabs would be pushed a second time.
-  if (router.canDismiss()) router.dismissTo('/');
-  router.navigate(path);
-}
 
 /** Opens the screen of a tapped notification. */
 export function NotificationRouter(): null {
   const { notificationScheduler } = useRuntime().services;
-  useEffect(() => notificationScheduler.onTap(openPath), [notificationScheduler]);
+  const segments: string[] = useSegments();
+
+  const openPath = useEffectEvent((path: string) => {
+    // Screens above the tabs are closed first; otherwise the tabs would be pushed a second time.
+    if (!segments.includes('(tabs)') && router.canDismiss()) router.dismissTo('/');
+    router.navigate(path);
+  });
+
+  useEffect(() => notificationScheduler.onTap((path) => openPath(path)), [notificationScheduler]);
   return null;
 }

@@ -11,9 +11,10 @@ async function runNodeScript(
   scriptPath: string,
   args: string[],
   environment: Record<string, string>,
+  workingDirectory: string = REPOSITORY_ROOT,
 ): Promise<number> {
   const child = spawn(process.execPath, [scriptPath, ...args], {
-    cwd: REPOSITORY_ROOT,
+    cwd: workingDirectory,
     env: { ...process.env, ...environment },
     stdio: 'inherit',
   });
@@ -25,12 +26,21 @@ async function runNodeScript(
 }
 
 /** Runs the Expo CLI without network access or telemetry and returns its exit code. */
-export function runExpo(args: string[], environment: Record<string, string> = {}): Promise<number> {
-  return runNodeScript(require.resolve('expo/bin/cli'), args, {
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    ...environment,
-  });
+export function runExpo(
+  args: string[],
+  environment: Record<string, string> = {},
+  workingDirectory?: string,
+): Promise<number> {
+  return runNodeScript(
+    require.resolve('expo/bin/cli'),
+    args,
+    {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      ...environment,
+    },
+    workingDirectory,
+  );
 }
 
 /** Runs Jest and returns its exit code. */

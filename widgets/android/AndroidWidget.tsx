@@ -20,7 +20,7 @@ import {
 type WidgetDimensions = Pick<WidgetInfo, 'width' | 'height'>;
 
 const MIN_LARGE_DIMENSIONS_DP = { width: 240, height: 280 };
-const MIN_MEDIUM_WIDTH_DP = 300;
+const MIN_MEDIUM_WIDTH_DP = 280;
 const SCORE_COLUMN_WIDTH_DP = 92;
 
 function selectSize({ lineup }: WidgetSummary, { width, height }: WidgetDimensions): WidgetSize {

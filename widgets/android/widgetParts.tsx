@@ -8,6 +8,9 @@ import { WIDGET_STYLE, type WidgetColors, type WidgetSize } from '../widgetStyle
 
 // The library calls these components as plain functions: they can use no hooks or fragments.
 
+/** Takes an equal share of the parent's remaining height. */
+const STRETCH_STYLE = { flex: 1, height: 0 };
+
 export interface PartProps {
   summary: WidgetSummary;
   colors: WidgetColors;
@@ -35,14 +38,21 @@ function Label({
 export function SplitRow({
   leading,
   trailing,
-  flex,
+  isStretched,
 }: {
   leading: ReactElement;
   trailing: ReactElement;
-  flex?: number;
+  isStretched?: boolean;
 }): ReactElement {
   return (
-    <FlexWidget style={{ width: 'match_parent', flex, flexDirection: 'row', alignItems: 'center' }}>
+    <FlexWidget
+      style={{
+        width: 'match_parent',
+        ...(isStretched && STRETCH_STYLE),
+        flexDirection: 'row',
+        alignItems: 'center',
+      }}
+    >
       <FlexWidget style={{ flex: 1, width: 0, marginRight: SPACING.xs }}>{leading}</FlexWidget>
       {trailing}
     </FlexWidget>
@@ -112,25 +122,28 @@ export function Captain({ summary, colors, size }: PartProps): ReactElement {
 function Columns({
   rows,
   size,
-  flex,
+  isStretched,
 }: {
   rows: ReactElement[];
   size: WidgetSize;
-  flex?: number;
+  isStretched?: boolean;
 }): ReactElement {
   const splitIndex = Math.ceil(rows.length / 2);
   // An empty row keeps the rows of both columns level.
-  const emptyRows = rows.length % 2 === 1 ? [<FlexWidget key="empty" style={{ flex }} />] : [];
+  const emptyRows =
+    rows.length % 2 === 1
+      ? [<FlexWidget key="empty" style={isStretched ? STRETCH_STYLE : {}} />]
+      : [];
   const columnStyle = {
     flex: 1,
     width: 0,
-    height: flex ? 'match_parent' : 'wrap_content',
+    height: isStretched ? 'match_parent' : 'wrap_content',
   } as const;
   return (
     <FlexWidget
       style={{
         width: 'match_parent',
-        flex,
+        ...(isStretched && STRETCH_STYLE),
         flexDirection: 'row',
         flexGap: size === 'large' ? SPACING.lg : SPACING.sm,
       }}
@@ -146,7 +159,7 @@ export function Lineup({ summary, colors, size }: PartProps): ReactElement {
   const rows = summary.lineup.map(({ name, points, isPlaying }) => (
     <SplitRow
       key={name}
-      flex={1}
+      isStretched
       leading={<Label text={name} fontSize={fontSize} color={colors.text} />}
       trailing={
         <Label
@@ -158,7 +171,7 @@ export function Lineup({ summary, colors, size }: PartProps): ReactElement {
       }
     />
   ));
-  return <Columns rows={rows} size={size} flex={1} />;
+  return <Columns rows={rows} size={size} isStretched />;
 }
 
 export function Matches({ summary, colors, size }: PartProps): ReactElement {

@@ -41,6 +41,8 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
   const hasLineup = environment.widgetFamily !== 'systemSmall' && summary.lineup.length > 0;
   const metrics = props.style.metrics[hasLineup ? (isLarge ? 'large' : 'medium') : 'small'];
   const colors = props.style.colors[environment.colorScheme === 'light' ? 'light' : 'dark'];
+  // The lineup's height on the smallest phone, shared by 6 rows, or by 8 under bench boost.
+  const rowHeight = (isLarge ? 160 : 96) / Math.ceil(summary.lineup.length / 2);
   const fillWidth = frame({ maxWidth: Infinity, alignment: 'leading' });
 
   function renderText(
@@ -83,7 +85,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
 
   function renderPlayer(player: WidgetPlayer): ReactElement {
     return (
-      <HStack key={player.name} spacing={0} modifiers={[frame({ maxHeight: isLarge ? 32 : 16 })]}>
+      <HStack key={player.name} spacing={0} modifiers={[frame({ height: rowHeight })]}>
         {renderText(player.name, metrics.rowSize, colors.text, 'regular', 1)}
         <Spacer minLength={4} />
         {renderText(
