@@ -80,7 +80,7 @@ export function SaleOptions({
         <NoticeBar
           tone="positive"
           icon="check"
-          message={`${player.name} is already in your GW ${step.gameweek} squad`}
+          message={`${player.name} is in your GW ${step.gameweek} squad`}
         />
       ) : (
         <>
