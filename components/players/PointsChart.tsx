@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import Svg, { G, Rect, Text } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
-import { SPACING } from '@/constants/tokens';
+import { OPACITIES, SPACING } from '@/constants/tokens';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
 import { useTheme } from '@/hooks/useTheme';
@@ -15,6 +15,8 @@ const MAX_COLUMN_WIDTH = 44;
 const MIN_BAR_HEIGHT = 2;
 /** From this score a bar is highlighted. It is also the least that the scale covers. */
 const HIGH_POINTS = 10;
+/** From this score to `HIGH_POINTS` a bar has a dimmed highlight. */
+const GOOD_POINTS = 6;
 
 interface PointsChartProps {
   history: readonly GameweekPoints[];
@@ -58,7 +60,7 @@ export function PointsChart({
 
   function getBarColor(points: number): string {
     if (points < 0) return colors.error;
-    return points >= HIGH_POINTS ? colors.primary : colors.outlineStrong;
+    return points >= GOOD_POINTS ? colors.primary : colors.outlineStrong;
   }
 
   return (
@@ -101,6 +103,9 @@ export function PointsChart({
                     height={height}
                     rx={Math.min(SPACING.xs, height / 2)}
                     fill={getBarColor(points)}
+                    fillOpacity={
+                      points >= GOOD_POINTS && points < HIGH_POINTS ? OPACITIES.dimmed : 1
+                    }
                   />
                   <Text
                     {...textProps}

@@ -1,10 +1,14 @@
 const { projects, testTimeout } = require('../../jest.config');
 
 module.exports = {
-  ...projects.find((project) => project.displayName === 'unit'),
-  displayName: 'recordings',
   rootDir: '../..',
-  roots: ['<rootDir>/dev/recordings'],
-  testPathIgnorePatterns: [],
   testTimeout,
+  projects: projects
+    .filter(({ displayName }) => displayName === 'unit' || displayName === 'ios')
+    .map((project) => ({
+      ...project,
+      rootDir: `${__dirname}/../..`,
+      roots: ['<rootDir>/dev/recordings'],
+      testPathIgnorePatterns: [],
+    })),
 };

@@ -2,12 +2,14 @@ import { startFakeGameServer, type FakeGameServer } from '@/dev/server/startFake
 
 import { clearTestTimers, installTestClock } from './testClock';
 
-/** Gives each test of the calling file a new fake server and the test clock. */
-export function setUpFakeServer(): () => FakeGameServer {
+/** Gives each test of the calling file or `describe` block a new fake server and the test clock. */
+export function setUpFakeServer(
+  options?: Parameters<typeof startFakeGameServer>[0],
+): () => FakeGameServer {
   let server: FakeGameServer;
   beforeAll(installTestClock);
   beforeEach(async () => {
-    server = await startFakeGameServer();
+    server = await startFakeGameServer(options);
   });
   afterEach(async () => {
     await server.close();

@@ -1,7 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { PriceSlider } from '@/components/players/PriceSlider';
 import { STAT_DESCRIPTIONS } from '@/components/players/statDescriptions';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { openPlayerDetail } from '@/components/shell/navigation';
@@ -23,7 +22,7 @@ import { formatCount } from '@/lib/format/numbers';
 import { ColumnsButton } from './ColumnsButton';
 import { CompareBar } from './CompareBar';
 import { ExpiredWatchlistNotice } from './ExpiredWatchlistNotice';
-import { FilterChips } from './FilterChips';
+import { PlayerFilters } from './PlayerFilters';
 import { PlayerTable } from './PlayerTable';
 
 export function PlayersView(): ReactElement {
@@ -70,15 +69,11 @@ export function PlayersView(): ReactElement {
           onPress={() => setComparedIds(comparedIds ? null : [])}
         />
       </View>
-      <FilterChips
+      <PlayerFilters
         filter={criteria}
         onChange={updateCriteria}
         isWatchlistOnly={isWatchlistOnly}
         onWatchlistToggle={() => setIsWatchlistOnly(!isWatchlistOnly)}
-      />
-      <PriceSlider
-        maxPriceTenths={criteria.maxPriceTenths}
-        onChange={(maxPriceTenths) => updateCriteria({ maxPriceTenths })}
       />
       <ConnectionNotice status={status} />
       {isWatchlistOnly && <ExpiredWatchlistNotice />}

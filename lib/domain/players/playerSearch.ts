@@ -4,51 +4,58 @@ import type { Player } from '@/types/player';
 
 import { splitSearchWords } from './searchText';
 
-/** A shorter word is within one edit of too many names. */
-const MIN_CORRECTED_LENGTH = 4;
-/** The score is the edit count divided by the word length; swapped letters are two edits. */
+/** The score is the edit count divided by the word length, so two letters are never corrected. */
 const FUSE_OPTIONS = { threshold: 0.4, ignoreLocation: true, includeScore: true };
 
-export interface PlayerSearchIndex {
-  /** Each name is written without spaces, so that "vandijk" matches too. */
-  entries: { player: Player; text: string }[];
-  /** The distinct words of all names. */
-  vocabulary: string[];
+interface SearchRecord {
+  player: Player;
+  words: string[];
+  /** The shirt name and the full name, each without spaces, so that "vandijk" matches too. */
+  text: string;
 }
 
+export type PlayerSearchIndex = readonly SearchRecord[];
+
 export function buildSearchIndex(players: readonly Player[]): PlayerSearchIndex {
-  const vocabulary = new Set<string>();
-  const entries = players.map((player) => {
+  return players.map((player) => {
     const names = [player.name, player.fullName].map(splitSearchWords);
-    names.flat().forEach((word) => vocabulary.add(word));
-    return { player, text: names.map((words) => words.join('')).join(' ') };
+    return { player, words: names.flat(), text: names.map((words) => words.join('')).join(' ') };
   });
-  return { entries, vocabulary: [...vocabulary] };
+}
+
+/** `word` with each pair of adjacent letters swapped. */
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) =>
+      word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
+  );
 }
 
 /** The words of `vocabulary` that are the fewest edits away from `word`. */
-function listCorrections(vocabulary: readonly string[], word: string): string[] {
-  if (word.length < MIN_CORRECTED_LENGTH) return [];
-  // One typo cannot remove both of the first two letters. This skips most of the fuzzy matching.
-  const prefix = word.slice(0, 2);
-  const candidates = vocabulary.filter(
-    (candidate) => prefix.includes(candidate.charAt(0)) || candidate.charAt(1) === word.charAt(1),
-  );
-  const results = new Fuse(candidates, FUSE_OPTIONS).search(word);
+function listCorrections(vocabulary: ReadonlySet<string>, word: string): string[] {
+  // Fuse counts swapped letters as two edits, which is too many in a short word.
+  const transposedWords = listTranspositions(word).filter((candidate) => vocabulary.has(candidate));
+  if (transposedWords.length > 0) return transposedWords;
+
+  const results = new Fuse([...vocabulary], FUSE_OPTIONS).search(word);
   return results.filter(({ score }) => score === results[0]?.score).map(({ item }) => item);
 }
 
-/**
- * The players whose name contains every word of `query`, in the order of the index. A word that
- * occurs in no name is treated as a typo and replaced by its nearest corrections.
- */
-export function searchPlayers({ entries, vocabulary }: PlayerSearchIndex, query: string): Player[] {
-  let matches = entries;
-  for (const word of splitSearchWords(query)) {
-    if (matches.length === 0) break;
-    const isKnownWord = entries.some(({ text }) => text.includes(word));
-    const spellings = isKnownWord ? [word] : listCorrections(vocabulary, word);
-    matches = matches.filter(({ text }) => spellings.some((spelling) => text.includes(spelling)));
-  }
-  return matches.map(({ player }) => player);
+/** The records that contain `word`. When there are none, `word` is treated as a typo. */
+function matchWord(records: PlayerSearchIndex, word: string): PlayerSearchIndex {
+  const exactMatches = records.filter(({ text }) => text.includes(word));
+  if (exactMatches.length > 0) return exactMatches;
+
+  const corrections = new Set(
+    listCorrections(new Set(records.flatMap(({ words }) => words)), word),
+  );
+  return records.filter(({ words }) => words.some((candidate) => corrections.has(candidate)));
+}
+
+/** The players whose name matches every word of `query`, in the order of `index`. */
+export function searchPlayers(index: PlayerSearchIndex, query: string): Player[] {
+  return splitSearchWords(query)
+    .reduce(matchWord, index)
+    .map(({ player }) => player);
 }
