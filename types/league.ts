@@ -11,6 +11,8 @@ export const leagueSchema = z.object({
   rank: z.number().nullable(),
   lastRank: z.number().nullable(),
   memberCount: z.number().nullable(),
+  /** The entry's total in a classic league, counted from `firstGameweek`. */
+  totalPoints: z.number().nullable(),
 });
 export type League = z.infer<typeof leagueSchema>;
 
@@ -41,6 +43,7 @@ const pageSchema = z.object({
   leagueName: z.string(),
   firstGameweek: z.number(),
   page: z.number(),
+  /** More rows or more new members follow. */
   hasNextPage: z.boolean(),
   /** When the service last recalculated the table; null in preseason. */
   calculatedAtMs: z.number().nullable(),

@@ -66,11 +66,14 @@ export function createGameApi(httpClient: HttpClient): GameApi {
     fetchTransfers: (entryId) => fetchJson(`entry/${entryId}/transfers/`, parseTransfers),
     fetchStandingsPage: (leagueId, page) =>
       fetchJson(
-        `leagues-classic/${leagueId}/standings/?page_standings=${page}`,
+        `leagues-classic/${leagueId}/standings/?page_standings=${page}&page_new_entries=${page}`,
         parseStandingsPage,
       ),
     fetchHeadToHeadPage: (leagueId, page) =>
-      fetchJson(`leagues-h2h/${leagueId}/standings/?page_standings=${page}`, parseHeadToHeadPage),
+      fetchJson(
+        `leagues-h2h/${leagueId}/standings/?page_standings=${page}&page_new_entries=${page}`,
+        parseHeadToHeadPage,
+      ),
     fetchHeadToHeadMatchPage: (leagueId, gameweek, page) =>
       fetchJson(
         `leagues-h2h-matches/league/${leagueId}/?page=${page}&event=${gameweek}`,

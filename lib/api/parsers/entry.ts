@@ -6,6 +6,7 @@ import type { League } from '@/types/league';
 import { joinNames, parseRank } from './fields';
 
 const OVERALL_LEAGUE_ID = 314;
+const SEASON_PHASE = 1;
 
 const leagueRowSchema = z.object({
   id: z.number(),
@@ -15,6 +16,7 @@ const leagueRowSchema = z.object({
   entry_rank: z.number().nullish(),
   entry_last_rank: z.number().nullish(),
   rank_count: z.number().nullish(),
+  active_phases: z.array(z.object({ phase: z.number(), total: z.number().nullish() })).nullish(),
 });
 
 const entryResponseSchema = z.object({
@@ -41,6 +43,7 @@ function mapLeague(row: z.infer<typeof leagueRowSchema>, format: League['format'
     rank: parseRank(row.entry_rank),
     lastRank: parseRank(row.entry_last_rank),
     memberCount: row.rank_count ?? null,
+    totalPoints: row.active_phases?.find(({ phase }) => phase === SEASON_PHASE)?.total ?? null,
   };
 }
 

@@ -19,6 +19,7 @@ const envelopeSchema = z.object({
   league: z.object({ id: z.number(), name: z.string(), start_event: optionalNumber }),
   new_entries: z
     .object({
+      has_next: z.boolean().nullish(),
       results: z.array(
         z.object({
           entry: z.number(),
@@ -50,7 +51,7 @@ function mapEnvelope(
     leagueName: response.league.name,
     firstGameweek: response.league.start_event ?? 1,
     page: response.standings.page,
-    hasNextPage: response.standings.has_next,
+    hasNextPage: response.standings.has_next || Boolean(response.new_entries?.has_next),
     calculatedAtMs: parseOptionalTimestamp(response.last_updated_data),
     generatedAtMs,
     newMembers: (response.new_entries?.results ?? []).map((row) => ({

@@ -1,5 +1,1 @@
-import type { ReactElement } from 'react';
-
-export default function LeaguesRoute(): ReactElement | null {
-  return null;
-}
+export { LeaguesScreen as default } from '@/components/leagues/LeaguesScreen';

@@ -1,0 +1,1 @@
+export { TeamCompareScreen as default } from '@/components/leagues/compare/TeamCompareScreen';

@@ -1,0 +1,1 @@
+export { LeagueTeamScreen as default } from '@/components/leagues/team/LeagueTeamScreen';
