@@ -46,6 +46,6 @@ test('a revoked session returns to follower mode with a prompt', async () => {
 
   await page.getByRole('tab', { name: 'Pick Team' }).tap();
 
-  await page.getByText('Your session has expired').last().waitFor();
+  await page.getByText('Session expired').last().waitFor();
   await saveScreenshot(page, 'sign-in-expired');
 });

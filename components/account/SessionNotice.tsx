@@ -12,7 +12,7 @@ export function SessionNotice(): ReactElement | null {
     <NoticeBar
       tone="neutral"
       icon="user-lock"
-      message="Your session has expired. Your plans are kept."
+      message="Session expired. Your plans are kept."
       action={{ label: 'Sign in', onPress: openSignIn }}
     />
   );

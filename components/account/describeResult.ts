@@ -86,7 +86,7 @@ export function describeResult(
       };
     case 'rejected':
       return {
-        title: 'The game said no',
+        title: 'The game refused this',
         message: result.message ?? 'It gave no reason. Check your team in the official game.',
         status: UNCHANGED,
       };

@@ -1,5 +1,4 @@
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -10,9 +9,10 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { CardRectangle } from '@/components/pitch/pitchLayout';
-import { DURATIONS_MS, SPACING } from '@/constants/tokens';
+import { DURATIONS_MS, RADII, SPACING } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useTheme';
 
-const HOLD_DURATION_MS = DURATIONS_MS.short;
+const HOLD_DURATION_MS = 200;
 const SIDEWAYS_ACTIVATION_OFFSETS: [number, number] = [-SPACING.sm, SPACING.sm];
 const LIFTED_SCALE = 1.12;
 const TIMING = { duration: DURATIONS_MS.medium };
@@ -21,6 +21,7 @@ const NO_OFFSET = { x: 0, y: 0 };
 interface DraggableCardProps {
   rectangle: CardRectangle;
   isEnabled: boolean;
+  isDragged: boolean;
   onDragStart: () => void;
   /** Receives the finger's position on the pitch. Not called for a cancelled drag. */
   onDrop: (x: number, y: number) => void;
@@ -33,11 +34,13 @@ interface DraggableCardProps {
 export function DraggableCard({
   rectangle,
   isEnabled,
+  isDragged,
   onDragStart,
   onDrop,
   onDragEnd,
   children,
 }: DraggableCardProps): ReactElement {
+  const styles = useStyles();
   const { id, x, y } = rectangle;
   const dragOffset = useSharedValue(NO_OFFSET);
   const slotOffset = useSharedValue(NO_OFFSET);
@@ -102,9 +105,14 @@ export function DraggableCard({
 
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View style={[styles.card, animatedStyle]}>{children}</Animated.View>
+      <Animated.View style={[styles.card, isDragged && styles.dragged, animatedStyle]}>
+        {children}
+      </Animated.View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1 } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flex: 1 },
+  dragged: { backgroundColor: colors.surfaceRaised, borderRadius: RADII.sm },
+}));

@@ -53,9 +53,10 @@ export function LineupPitch({
       <DraggableCard
         rectangle={rectangle}
         isEnabled={isEditable}
+        isDragged={player.id === draggedId}
         onDragStart={() => selection.startDrag(player.id)}
         onDrop={(x, y) => selection.dropPlayer(player.id, findCardAtPoint(layout, x, y)?.id)}
-        onDragEnd={selection.endDrag}
+        onDragEnd={() => selection.endDrag(player.id)}
       >
         <PitchCard
           {...describeLineupCard(game, editor, schedule, player)}

@@ -21,7 +21,7 @@ export interface SwapSelection {
   startDrag: (playerId: number) => void;
   /** @param targetId The card under the finger, if any. */
   dropPlayer: (playerId: number, targetId: number | undefined) => void;
-  endDrag: () => void;
+  endDrag: (playerId: number) => void;
 }
 
 /** @param editor Null while the lineup cannot be edited. */
@@ -62,6 +62,6 @@ export function useSwapSelection(editor: LineupEditor | null): SwapSelection {
       if (targetId === playerId) pressPlayer(playerId);
       else if (targetId !== undefined) trySwap(playerId, targetId);
     },
-    endDrag: () => setDraggedId(null),
+    endDrag: (playerId) => setDraggedId((id) => (id === playerId ? null : id)),
   };
 }
