@@ -1,5 +1,5 @@
 import { calculateProjections } from '@/lib/domain/projections/projections';
-import type { SuggestionRequest } from '@/lib/domain/suggestions/suggestPlans';
+import type { SuggestionRequest } from '@/lib/domain/suggestions/planSearch';
 
 import { readProjectionInputs } from './projectionInputs';
 import type { Recording } from './recording';

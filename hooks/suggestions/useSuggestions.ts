@@ -1,10 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import {
-  suggestPlans,
-  type Suggestion,
-  type SuggestionRequest,
-} from '@/lib/domain/suggestions/suggestPlans';
+import type { SuggestionRequest } from '@/lib/domain/suggestions/planSearch';
+import { suggestPlans, type Suggestion } from '@/lib/domain/suggestions/suggestPlans';
 import { runInSlices } from '@/lib/tasks/runInSlices';
 
 export type SearchStatus =

@@ -25,6 +25,24 @@ export interface BestLineup {
 /** A 15-player squad's expected points, each position sorted in descending order. */
 export type RankedPoints = Readonly<Record<Position, ArrayLike<number>>>;
 
+export function rankPoints(squad: readonly Omit<LineupCandidate, 'playerId'>[]): RankedPoints {
+  const listPoints = (position: Position): number[] =>
+    squad
+      .filter((player) => player.position === position)
+      .map(({ expectedPoints }) => expectedPoints)
+      .sort((a, b) => b - a);
+  return {
+    GK: listPoints('GK'),
+    DEF: listPoints('DEF'),
+    MID: listPoints('MID'),
+    FWD: listPoints('FWD'),
+  };
+}
+
+export function getCaptainPoints({ GK, DEF, MID, FWD }: RankedPoints): number {
+  return Math.max(GK[0] ?? 0, DEF[0] ?? 0, MID[0] ?? 0, FWD[0] ?? 0);
+}
+
 /** Starts each position's minimum, then fills the other slots with the best outfield players. */
 function selectFormation(ranked: RankedPoints): PositionCounts {
   let { GK, DEF, MID, FWD } = MIN_STARTER_COUNTS;
@@ -49,13 +67,12 @@ function sumFirst(values: ArrayLike<number>, count: number): number {
 export function calculateBestLineupPoints(ranked: RankedPoints): number {
   const { GK, DEF, MID, FWD } = ranked;
   const counts = selectFormation(ranked);
-  const captainPoints = Math.max(GK[0] ?? 0, DEF[0] ?? 0, MID[0] ?? 0, FWD[0] ?? 0);
   return (
     sumFirst(GK, counts.GK) +
     sumFirst(DEF, counts.DEF) +
     sumFirst(MID, counts.MID) +
     sumFirst(FWD, counts.FWD) +
-    captainPoints
+    getCaptainPoints(ranked)
   );
 }
 
@@ -64,14 +81,7 @@ export function selectBestLineup(squad: readonly LineupCandidate[]): BestLineup 
   const players = [...squad].sort((a, b) => b.expectedPoints - a.expectedPoints);
   const listPlayers = (position: Position): LineupCandidate[] =>
     players.filter((player) => player.position === position);
-  const listPoints = (position: Position): number[] =>
-    listPlayers(position).map(({ expectedPoints }) => expectedPoints);
-  const ranked = {
-    GK: listPoints('GK'),
-    DEF: listPoints('DEF'),
-    MID: listPoints('MID'),
-    FWD: listPoints('FWD'),
-  };
+  const ranked = rankPoints(squad);
 
   const counts = selectFormation(ranked);
   const starters = POSITIONS.flatMap((position) =>

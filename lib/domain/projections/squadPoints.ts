@@ -1,15 +1,11 @@
 import type { ChipName } from '@/types/game';
 import { POSITIONS } from '@/types/player';
 
-import { calculateBestLineupPoints, type RankedPoints } from './bestLineup';
+import { calculateBestLineupPoints, getCaptainPoints, type RankedPoints } from './bestLineup';
 
 /** How many times the captain's points count in addition to a starter's. */
 export function getCaptainBonusMultiplier(chip: ChipName | null): number {
   return chip === '3xc' ? 2 : 1;
-}
-
-export function getCaptainPoints({ GK, DEF, MID, FWD }: RankedPoints): number {
-  return Math.max(GK[0] ?? 0, DEF[0] ?? 0, MID[0] ?? 0, FWD[0] ?? 0);
 }
 
 /** The expected points of a squad's best lineup when `chip` is played. */

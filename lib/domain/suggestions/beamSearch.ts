@@ -3,7 +3,6 @@ import {
   countRemainingFreeTransfers,
   rollOverFreeTransfers,
 } from '@/lib/domain/squad/freeTransfers';
-import type { SquadState } from '@/lib/domain/squad/squadState';
 import type { Task } from '@/lib/tasks/runInSlices';
 import type { ChipName } from '@/types/game';
 import type { Move } from '@/types/plan';
@@ -11,18 +10,9 @@ import type { Move } from '@/types/plan';
 import { POINTS_TOLERANCE } from './bestMoves';
 import { createShortlist, listMoves, type CandidatePool, type CandidateSquad } from './candidates';
 import { mapProgress } from './mapProgress';
+import type { PlanSearch } from './planSearch';
 import { listTransferOptions, MIN_MOVE_GAIN } from './transferOptions';
 import { scoreSquad, type SearchGameweek } from './vacancyModel';
-
-export interface PlanSearch {
-  state: SquadState;
-  /** `state` and `state.openingSquad` as candidates. */
-  squad: CandidateSquad;
-  openingSquad: CandidateSquad;
-  pool: CandidatePool;
-  keptIds: ReadonlySet<number>;
-  gameweekCount: number;
-}
 
 /** A plan whose moves are decided up to some gameweek. */
 export interface PartialPlan {
@@ -122,15 +112,23 @@ function* expandPlan(
   ];
 }
 
-/** The most promising distinct plans, best first. */
+function getTotalPoints({ decidedPoints, remainingPoints }: PartialPlan): number {
+  return decidedPoints + remainingPoints;
+}
+
+/** The plan with the most points so far, then the most promising others. */
 function selectBeam(plans: readonly PartialPlan[], undecidedCount: number): PartialPlan[] {
   // The tolerance ranks the plan with fewer moves first among plans with equal points.
   const freeTransferPoints = FREE_TRANSFER_POINTS * undecidedCount + POINTS_TOLERANCE;
   const estimatePoints = (plan: PartialPlan): number =>
-    plan.decidedPoints + plan.remainingPoints + freeTransferPoints * plan.freeTransferCount;
-  const beam: PartialPlan[] = [];
+    getTotalPoints(plan) + freeTransferPoints * plan.freeTransferCount;
+  const rankedPlans = [...plans].sort((a, b) => estimatePoints(b) - estimatePoints(a));
+  const maxPoints = Math.max(...plans.map(getTotalPoints));
+  const beam = rankedPlans
+    .filter((plan) => getTotalPoints(plan) >= maxPoints - POINTS_TOLERANCE)
+    .slice(0, 1);
 
-  for (const plan of [...plans].sort((a, b) => estimatePoints(b) - estimatePoints(a))) {
+  for (const plan of rankedPlans) {
     const group = beam.filter(
       (other) =>
         other.freeTransferCount === plan.freeTransferCount &&

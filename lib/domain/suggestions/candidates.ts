@@ -34,9 +34,8 @@ export function sumValues(values: readonly number[]): number {
 export function createCandidate(
   { id, clubId, position, priceTenths }: Player,
   projections: Projections,
-  gameweekIds: readonly number[],
 ): Candidate {
-  const points = gameweekIds.map((gameweek) =>
+  const points = projections.gameweekIds.map((gameweek) =>
     Math.max(0, getExpectedPoints(projections, id, gameweek)),
   );
   return { id, clubId, position, priceTenths, points, totalPoints: sumValues(points) };

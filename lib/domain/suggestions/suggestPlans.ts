@@ -3,36 +3,16 @@ import { createMove } from '@/lib/domain/plans/planEdits';
 import { calculatePlanPoints } from '@/lib/domain/plans/planOutlook';
 import type { TransferChip } from '@/lib/domain/squad/chips';
 import { countRemainingFreeTransfers, MAX_TRANSFER_COUNT } from '@/lib/domain/squad/freeTransfers';
-import type { Squad, SquadState } from '@/lib/domain/squad/squadState';
 import type { Task } from '@/lib/tasks/runInSlices';
-import type { GameIndex } from '@/types/game';
 import type { Move } from '@/types/plan';
-import type { Projections } from '@/types/projection';
 
-import {
-  completeBestPlan,
-  OPTION_COUNT,
-  startPlan,
-  type PartialPlan,
-  type PlanSearch,
-} from './beamSearch';
-import { createCandidate, createPool, omitCandidates, type CandidateSquad } from './candidates';
+import { completeBestPlan, OPTION_COUNT, startPlan, type PartialPlan } from './beamSearch';
+import { omitCandidates, type CandidateSquad } from './candidates';
 import { mapProgress } from './mapProgress';
+import { createPlanSearch, type PlanSearch, type SuggestionRequest } from './planSearch';
 import { rebuildSquad } from './rebuildSquad';
 import { listTransferOptions } from './transferOptions';
 import { scoreSquad } from './vacancyModel';
-
-export interface SuggestionRequest {
-  game: GameIndex;
-  projections: Projections;
-  state: SquadState;
-  /** An available chip to play for the next deadline. */
-  chip: TransferChip | null;
-  /** Members who are never sold. */
-  keptIds: readonly number[];
-  /** Players who are never bought. */
-  excludedIds: readonly number[];
-}
 
 export interface SuggestionStep {
   gameweek: number;
@@ -55,30 +35,6 @@ export interface Suggestion {
 const MAX_PLAN_COUNT = 3;
 /** This share of a plan's purchases for the next deadline is excluded from the plans after it. */
 const KEY_PURCHASE_FRACTION = 1 / 3;
-
-function createPlanSearch(request: SuggestionRequest, gameweekIds: number[]): PlanSearch {
-  const { game, projections, state } = request;
-  const createSquad = ({ members, bankTenths }: Squad): CandidateSquad => ({
-    players: members.map(({ playerId, sellPriceTenths }) => {
-      const player = game.playersById.get(playerId);
-      if (!player) throw new Error(`Invalid squad: playerId=${playerId} is not in the game`);
-      return { ...createCandidate(player, projections, gameweekIds), priceTenths: sellPriceTenths };
-    }),
-    bankTenths,
-  });
-  const candidates = game.players
-    .filter(({ id, isSelectable }) => isSelectable && !request.excludedIds.includes(id))
-    .map((player) => createCandidate(player, projections, gameweekIds));
-
-  return {
-    state,
-    squad: createSquad(state),
-    openingSquad: createSquad(state.openingSquad),
-    pool: createPool(candidates),
-    keptIds: new Set(request.keptIds),
-    gameweekCount: gameweekIds.length,
-  };
-}
 
 /** The squads worth considering for the next deadline. */
 function* listFirstSquads(
@@ -108,7 +64,6 @@ function* listFirstSquads(
     Math.max(2, freeTransferCount + 1),
     MAX_TRANSFER_COUNT - state.madeTransferCount,
   );
-  if (maxMoveCount < 1) return [];
   const moveSearch = { squad, pool, keptIds, gameweeks, minPoints, maxResultCount: OPTION_COUNT };
   return yield* listTransferOptions(moveSearch, maxMoveCount, 0);
 }
@@ -170,7 +125,7 @@ export function* suggestPlans(request: SuggestionRequest): Task<Suggestion[]> {
   const getProgress = (searchIndex: number) => (progress: number) =>
     (searchIndex + progress) / (MAX_PLAN_COUNT + 1);
 
-  let search = createPlanSearch(request, projections.gameweekIds);
+  let search = createPlanSearch(request);
   yield 0;
   const unchangedPlan = startPlan(search, search.squad, state.activeChip);
   const baselinePlan = yield* mapProgress(

@@ -36,6 +36,7 @@ export function* listTransferOptions(
   maxMoveCount: number,
   minSecondMoveGain: number,
 ): Task<ScoredSquad[]> {
+  if (maxMoveCount < 1) return [];
   const singles = findBestSingleMoves(search);
   if (maxMoveCount < 2) return singles;
 

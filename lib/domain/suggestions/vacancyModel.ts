@@ -1,7 +1,7 @@
+import { getCaptainPoints } from '@/lib/domain/projections/bestLineup';
 import {
   calculateSquadPoints,
   getCaptainBonusMultiplier,
-  getCaptainPoints,
 } from '@/lib/domain/projections/squadPoints';
 import type { ChipName } from '@/types/game';
 import type { Position } from '@/types/player';
