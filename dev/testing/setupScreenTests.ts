@@ -7,6 +7,10 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  // The real one is memoized. FlashList would call the mock's bare class as a render function.
+  BottomSheetScrollView: jest
+    .requireActual('react')
+    .memo(jest.requireActual('react-native').ScrollView),
 }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
