@@ -40,6 +40,7 @@ export interface Move {
 
 const undoRecordSchema = z.object({
   teamId: z.string(),
+  season: z.number(),
   planId: z.string(),
   /** Null when the change created the plan. */
   previousPlan: transferPlanSchema.nullable(),

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { SPACING } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { useNowMs } from '@/hooks/useNowMs';
 import { findNextGameweek } from '@/lib/domain/game/gameweeks';
-import { formatDayAndTime, formatDuration } from '@/lib/format/times';
+import { formatDuration } from '@/lib/format/times';
 import type { Gameweek } from '@/types/game';
 
 interface DeadlineHeaderProps {
@@ -20,7 +21,7 @@ function describeDeadline(gameweek: Gameweek | null, nowMs: number): string {
   if (!gameweek) return 'No more deadlines';
   const { id, deadlineMs } = gameweek;
   if (deadlineMs <= nowMs) return `GW ${id} deadline passed`;
-  return `GW ${id} deadline · ${formatDayAndTime(deadlineMs, nowMs)} · ${formatDuration(deadlineMs - nowMs)}`;
+  return `GW ${id} deadline · ${format(deadlineMs, 'EEE HH:mm')} · ${formatDuration(deadlineMs - nowMs)}`;
 }
 
 /** A tab's header with the next deadline and its countdown. */

@@ -41,7 +41,7 @@ export function FreeTransferStat({ planner, step }: FreeTransferStatProps): Reac
     <>
       <StatButton
         label="Free"
-        value={String(step.freeTransferCount ?? 'All')}
+        value={String(step.freeTransferCount ?? '∞')}
         accessibilityLabel={`Free transfers: ${step.freeTransferCount ?? 'unlimited'}`}
         isDisabled={source === 'manager' || step.gameweek !== gameweek}
         onPress={() => setIsOpen(true)}

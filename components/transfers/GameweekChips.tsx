@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { FilterChip } from '@/components/ui/FilterChip';
 import type { StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
-import { findStepProblem } from '@/lib/domain/plans/planProblems';
+import { needsAttention } from '@/lib/domain/plans/planProblems';
 import { CHIP_LABELS } from '@/lib/format/labels';
 import { formatCount } from '@/lib/format/numbers';
 
@@ -14,7 +14,7 @@ interface GameweekChipsProps {
 }
 
 function getIcon(step: StepEvaluation): string | undefined {
-  if (findStepProblem(step)) return 'triangle-exclamation';
+  if (needsAttention(step)) return 'triangle-exclamation';
   return step.chip ? 'bolt' : undefined;
 }
 
@@ -23,7 +23,7 @@ function describeStep(step: StepEvaluation): string {
     `Gameweek ${step.gameweek}`,
     step.moves.length > 0 && formatCount(step.moves.length, 'move'),
     step.chip && CHIP_LABELS[step.chip],
-    findStepProblem(step) && 'needs attention',
+    needsAttention(step) && 'needs attention',
   ]
     .filter(Boolean)
     .join(', ');

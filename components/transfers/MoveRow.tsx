@@ -1,21 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openPlayerDetail } from '@/components/shell/navigation';
-import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextButton } from '@/components/ui/TextButton';
-import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import type { MoveEvaluation } from '@/lib/domain/plans/evaluateMoves';
 import type { MoveProblem } from '@/lib/domain/plans/planProblems';
-import { formatPrice } from '@/lib/format/numbers';
 
 import { describeMoveProblem, getPlayerName } from './describePlan';
-import { PlayerSummary } from './PlayerSummary';
+import { MoveSide } from './MoveSide';
 
 interface MoveRowProps {
   move: MoveEvaluation;
@@ -23,30 +19,6 @@ interface MoveRowProps {
   isLocked: boolean;
   onChoose: () => void;
   onCancel: () => void;
-}
-
-interface MoveSideProps {
-  playerId: number;
-  action: 'Sell' | 'Buy';
-  priceTenths: number | null;
-}
-
-function MoveSide({ playerId, action, priceTenths }: MoveSideProps): ReactElement {
-  const game = useGame();
-  const player = game.playersById.get(playerId);
-  const name = getPlayerName(game, playerId);
-  const price = priceTenths === null ? '' : ` ${formatPrice(priceTenths)}`;
-  return (
-    <Touchable
-      accessibilityLabel={`${action} ${name}${price}`}
-      disabled={!player}
-      onPress={() => openPlayerDetail(playerId)}
-      style={styles.side}
-    >
-      {player && <PlayerShirt player={player} size={SIZES.shirt} />}
-      <PlayerSummary name={name} detail={action + price} />
-    </Touchable>
-  );
 }
 
 export function MoveRow({
@@ -65,12 +37,11 @@ export function MoveRow({
         <Icon name="arrow-right" size={SIZES.iconSmall} tone={problem ? 'error' : 'primary'} />
         {move.inId === null ? (
           <TextButton
-            label="Choose"
-            icon="plus"
+            label="Choose player"
             accessibilityLabel={`Choose a replacement for ${outName}`}
             isDisabled={isLocked || move.error !== null}
             onPress={onChoose}
-            style={styles.side}
+            style={styles.choose}
           />
         ) : (
           <MoveSide playerId={move.inId} action="Buy" priceTenths={move.purchasePriceTenths} />
@@ -99,13 +70,7 @@ export function MoveRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.md },
-  side: {
-    flex: 1,
-    minHeight: SIZES.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
+  choose: { flex: 1 },
   cancel: { marginLeft: -SPACING.sm },
   problem: {
     flexDirection: 'row',

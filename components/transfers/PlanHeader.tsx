@@ -33,7 +33,7 @@ export function PlanHeader({
 }: PlanHeaderProps): ReactElement {
   const runtime = useRuntime();
   const team = useActiveTeam();
-  const undoRecord = useUserStore('plans', (collection) => findUndoRecord(collection, team.id));
+  const undoRecord = useUserStore('plans', (collection) => findUndoRecord(collection, team));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function undoChange(): void {

@@ -4,7 +4,7 @@ import { NoticeBar } from '@/components/ui/NoticeBar';
 import type { Planner } from '@/hooks/transfers/usePlanner';
 import { useGame } from '@/hooks/useGame';
 import { useNowMs } from '@/hooks/useNowMs';
-import { findStepProblem } from '@/lib/domain/plans/planProblems';
+import { findStepProblem, needsAttention } from '@/lib/domain/plans/planProblems';
 import { findPriceRisk } from '@/lib/domain/plans/priceRisk';
 import { formatPrice } from '@/lib/format/numbers';
 
@@ -26,13 +26,7 @@ export function PlanWarnings({
   const game = useGame();
   const nowMs = useNowMs();
   const risk = useMemo(() => findPriceRisk(game, state, steps, nowMs), [game, state, steps, nowMs]);
-  // A gameweek with nothing planned only inherits the shortfall of the one before.
-  const otherStep = evaluations.find(
-    (step) =>
-      step.gameweek !== gameweek &&
-      (step.moves.length > 0 || step.plannedChip !== null) &&
-      findStepProblem(step),
-  );
+  const otherStep = evaluations.find((step) => step.gameweek !== gameweek && needsAttention(step));
   const problem = otherStep && findStepProblem(otherStep);
 
   return (

@@ -31,11 +31,11 @@ interface PointsStripProps {
 /** The gameweek's expected points, and the plan's against making no move. */
 function PointsStrip({ planner, step, projections }: PointsStripProps): ReactElement {
   const game = useGame();
-  const { state, steps, evaluations } = planner;
+  const { state, evaluations } = planner;
   const stepPoints = calculateStepPoints(game, projections, step);
   const planPoints = calculatePlanPoints(game, projections, evaluations);
   const gain = planPoints - calculatePlanPoints(game, projections, evaluatePlan(game, state, []));
-  const gainText = steps.length > 0 ? ` (${formatSignedNumber(gain, 1)})` : '';
+  const gainText = gain === 0 ? '' : ` (${formatSignedNumber(gain, 1)})`;
   return (
     <NoticeBar
       variant="strip"

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
+import { SIZES, SPACING } from '@/constants/tokens';
 import type { Planner } from '@/hooks/transfers/usePlanner';
 import { useActiveTeam, useGame } from '@/hooks/useGame';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -13,7 +15,7 @@ import { dropCompletedMoves } from '@/lib/domain/plans/completedMoves';
 import { evaluatePlan } from '@/lib/domain/plans/evaluatePlan';
 import { listPlans } from '@/lib/domain/plans/planCollection';
 import { calculatePlanPoints } from '@/lib/domain/plans/planOutlook';
-import { findStepProblem } from '@/lib/domain/plans/planProblems';
+import { needsAttention } from '@/lib/domain/plans/planProblems';
 import { activatePlan, createPlan, removePlan } from '@/lib/plans/planActions';
 import type { TransferPlan } from '@/types/plan';
 import type { Projections } from '@/types/projection';
@@ -38,8 +40,9 @@ function PlanRow({ plan, planner, projections, onPress }: PlanRowProps): ReactEl
   const steps = dropCompletedMoves(planner.state, planner.transfers, plan.steps);
   const evaluations = evaluatePlan(game, planner.state, steps);
   const points = projections && calculatePlanPoints(game, projections, evaluations).toFixed(1);
+  const isActive = plan.id === planner.plan?.id;
   const subtitle =
-    describeSteps(steps) + (evaluations.some(findStepProblem) ? ' · Needs attention' : '');
+    describeSteps(steps) + (evaluations.some(needsAttention) ? ' · Needs attention' : '');
 
   return (
     <ListRow
@@ -47,12 +50,12 @@ function PlanRow({ plan, planner, projections, onPress }: PlanRowProps): ReactEl
       subtitle={subtitle}
       accessibilityLabel={`${plan.name}, ${subtitle}${points ? `, ${points} estimated points` : ''}`}
       trailing={
-        <AppText variant="number" tone="warning">
+        <AppText variant="number" tone="warning" style={!isActive && styles.uncheckedPoints}>
           {points}
         </AppText>
       }
       icon="list-check"
-      isChecked={plan.id === planner.plan?.id}
+      isChecked={isActive}
       onPress={onPress}
     />
   );
@@ -126,3 +129,6 @@ export function PlansSheet({ planner, projections, onClose }: PlansSheetProps): 
     </Sheet>
   );
 }
+
+// The margin takes the width of the active row's check mark, so that the figures line up.
+const styles = StyleSheet.create({ uncheckedPoints: { marginRight: SIZES.icon + SPACING.md } });

@@ -111,6 +111,8 @@ export function PlayerPicker({
         trailingText={sort === 'form' ? 'Form' : pointsText}
       />
       <SheetList
+        // A new order or club starts from the top.
+        key={`${sort}:${criteria.clubId}`}
         data={players}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item: player, index }) => (

@@ -1,4 +1,4 @@
-import { useQueries, type Query, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useGame } from '@/hooks/useGame';
@@ -10,7 +10,7 @@ import {
   listLateJoinerPlayerIds,
 } from '@/lib/domain/squad/publicSquadState';
 import type { SquadState } from '@/lib/domain/squad/squadState';
-import type { CacheKey } from '@/lib/storage/cacheKey';
+import { getPastPriceQuery } from '@/lib/queries/squadQueries';
 import type { Transfer } from '@/types/entry';
 import type { PlayerMatch } from '@/types/live';
 
@@ -34,22 +34,9 @@ function combineMatchResults(results: UseQueryResult<PlayerMatch[]>[]): MatchRes
   return { results, matchLists: results.map(({ data }) => data) };
 }
 
-/** A past price is final, so rows that reach `gameweek` are not requested again. */
-function usePastMatches(playerIds: readonly number[], gameweek: number): MatchResults {
-  const { queries } = useRuntime();
-  const { season } = useGame();
-  return useQueries({
-    queries: playerIds.map((playerId) => ({
-      ...queries.getPlayerMatchesQuery(season, playerId),
-      staleTime: ({ state }: Query<PlayerMatch[], Error, PlayerMatch[], CacheKey>) =>
-        state.data?.some((match) => match.gameweek >= gameweek) ? Infinity : 0,
-    })),
-    combine: combineMatchResults,
-  });
-}
-
 /** The entry's state as of the last deadline, derived from public responses. */
 export function usePublicSquadState(entryId: number): SquadStateResult {
+  const runtime = useRuntime();
   const game = useGame();
   const latestResult = usePicksQuery(entryId, game.currentGameweek?.id ?? null);
   const latestPicks = game.currentGameweek ? latestResult.data : null;
@@ -68,7 +55,11 @@ export function usePublicSquadState(entryId: number): SquadStateResult {
     [latestPicks, squadPicks, history, transfers],
   );
   const playerIds = useMemo(() => (records ? listLateJoinerPlayerIds(records) : []), [records]);
-  const { matchLists, results } = usePastMatches(playerIds, history?.gameweeks[0]?.gameweek ?? 1);
+  const firstGameweek = history?.gameweeks[0]?.gameweek ?? 1;
+  const { matchLists, results } = useQueries({
+    queries: playerIds.map((id) => getPastPriceQuery(runtime, game.season, id, firstGameweek)),
+    combine: combineMatchResults,
+  });
   const derivedState = useMemo(() => {
     if (!records || matchLists.includes(undefined)) return undefined;
     const matchesByPlayerId = new Map(playerIds.map((id, index) => [id, matchLists[index] ?? []]));

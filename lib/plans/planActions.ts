@@ -112,7 +112,7 @@ export function removePlan({ stores }: CoreRuntime, plan: TransferPlan): void {
 }
 
 export function undoPlanChange({ stores }: CoreRuntime, team: FollowedTeam): void {
-  stores.plans.setState((state) => undoLastChange(state, team.id));
+  stores.plans.setState((state) => undoLastChange(state, team));
 }
 
 /** @param freeTransferCount Null returns to the derived count. */

@@ -28,14 +28,14 @@ test('deleting the active plan activates the oldest', () => {
 test('undo restores and activates a deleted plan', () => {
   const afterDeletion = deletePlan(savePlan(collection, planB), planB);
 
-  expect(findActivePlan(undoLastChange(afterDeletion, team.id), team)).toBe(planB);
+  expect(findActivePlan(undoLastChange(afterDeletion, team), team)).toBe(planB);
 });
 
 test("undo skips another team's later change", () => {
   const otherPlan = createTransferPlan({ id: 'other', teamId: '2026-1002' });
   const changed = savePlan(savePlan(collection, planB), otherPlan);
 
-  expect(undoLastChange(changed, team.id).plans).toEqual([planA, otherPlan]);
+  expect(undoLastChange(changed, team).plans).toEqual([planA, otherPlan]);
 });
 
 test('the undo history is bounded', () => {
@@ -48,7 +48,7 @@ test('the undo history is bounded', () => {
 test('a submission cannot be undone', () => {
   const submitted = savePlanWithoutUndo(savePlan(collection, planA), planA);
 
-  expect(findUndoRecord(submitted, team.id)).toBeNull();
+  expect(findUndoRecord(submitted, team)).toBeNull();
 });
 
 describe('in a new season', () => {
@@ -56,6 +56,10 @@ describe('in a new season', () => {
 
   test('an old plan is never active', () => {
     expect(findActivePlan(savePlan(collection, planA), renewedTeam)).toBeNull();
+  });
+
+  test('an old change cannot be undone', () => {
+    expect(findUndoRecord(savePlan(collection, planA), renewedTeam)).toBeNull();
   });
 
   test('an old plan is listed as expired', () => {

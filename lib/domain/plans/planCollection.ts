@@ -3,10 +3,14 @@ import type { FollowedTeam } from '@/types/team';
 
 export const MAX_UNDO_COUNT = 30;
 
+function isCurrentRecord(record: TransferPlan | UndoRecord, team: FollowedTeam): boolean {
+  return record.teamId === team.id && record.season === team.season;
+}
+
 /** The team's plans of its current season, oldest first. */
 export function listPlans(plans: readonly TransferPlan[], team: FollowedTeam): TransferPlan[] {
   return plans
-    .filter(({ teamId, season }) => teamId === team.id && season === team.season)
+    .filter((plan) => isCurrentRecord(plan, team))
     .sort((first, second) => first.createdAtMs - second.createdAtMs);
 }
 
@@ -28,8 +32,11 @@ export function findActivePlan(
   return teamPlans.find(({ id }) => id === planId) ?? teamPlans[0] ?? null;
 }
 
-export function findUndoRecord({ undoRecords }: PlanCollection, teamId: string): UndoRecord | null {
-  return undoRecords.filter((record) => record.teamId === teamId).at(-1) ?? null;
+export function findUndoRecord(
+  { undoRecords }: PlanCollection,
+  team: FollowedTeam,
+): UndoRecord | null {
+  return undoRecords.filter((record) => isCurrentRecord(record, team)).at(-1) ?? null;
 }
 
 export function selectPlan(
@@ -53,11 +60,14 @@ function writePlan(collection: PlanCollection, plan: TransferPlan): PlanCollecti
 
 function recordUndo(
   collection: PlanCollection,
-  { id: planId, teamId }: TransferPlan,
+  { id: planId, teamId, season }: TransferPlan,
   gameweek: number | null,
 ): PlanCollection {
   const previousPlan = collection.plans.find(({ id }) => id === planId) ?? null;
-  const undoRecords = [...collection.undoRecords, { teamId, planId, previousPlan, gameweek }];
+  const undoRecords = [
+    ...collection.undoRecords,
+    { teamId, season, planId, previousPlan, gameweek },
+  ];
   return { ...collection, undoRecords: undoRecords.slice(-MAX_UNDO_COUNT) };
 }
 
@@ -88,8 +98,8 @@ export function deletePlan(collection: PlanCollection, plan: TransferPlan): Plan
 }
 
 /** Reverts the team's last change and selects the plan that it concerned. */
-export function undoLastChange(collection: PlanCollection, teamId: string): PlanCollection {
-  const record = findUndoRecord(collection, teamId);
+export function undoLastChange(collection: PlanCollection, team: FollowedTeam): PlanCollection {
+  const record = findUndoRecord(collection, team);
   if (!record) return collection;
   const remainder = {
     ...collection,

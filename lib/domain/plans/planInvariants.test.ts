@@ -71,7 +71,7 @@ function editStep(step, evaluation, { kind, outIndex, optionIndex }) {
 }
 
 function applyEdit(collection, edit) {
-  if (edit.kind === 'undo') return undoLastChange(collection, team.id);
+  if (edit.kind === 'undo') return undoLastChange(collection, team);
   const plan = findActivePlan(collection, team);
   const evaluation = evaluatePlan(game, state, plan.steps)[edit.stepIndex];
   const step = editStep(getStep(plan.steps, evaluation.gameweek), evaluation, edit);

@@ -1,6 +1,7 @@
 import { listClubFixtures, type ClubSchedule } from '@/lib/domain/fixtures/clubSchedule';
-import { selectBestLineup } from '@/lib/domain/projections/bestLineup';
+import { rankPoints } from '@/lib/domain/projections/bestLineup';
 import { getExpectedPoints } from '@/lib/domain/projections/projections';
+import { calculateSquadPoints } from '@/lib/domain/projections/squadPoints';
 import { SQUAD_SIZE } from '@/lib/domain/squad/formation';
 import type { GameIndex } from '@/types/game';
 import type { Player } from '@/types/player';
@@ -46,15 +47,11 @@ export function calculateStepPoints(
   const players = listSquadPlayers(game, step);
   if (!projections.gameweekIds.includes(step.gameweek) || players.length < SQUAD_SIZE) return null;
 
-  const getPoints = (playerId: number): number =>
-    getExpectedPoints(projections, playerId, step.gameweek);
-  const { totalPoints, benchIds, captainId } = selectBestLineup(
-    players.map(({ id, position }) => ({ playerId: id, position, expectedPoints: getPoints(id) })),
-  );
-  const benchIdsInPlay = step.chip === 'bboost' ? benchIds : [];
-  const benchPoints = benchIdsInPlay.reduce((sum, playerId) => sum + getPoints(playerId), 0);
-  const tripleCaptainPoints = step.chip === '3xc' ? getPoints(captainId) : 0;
-  return totalPoints + benchPoints + tripleCaptainPoints - step.transferPointsCost;
+  const candidates = players.map(({ id, position }) => ({
+    position,
+    expectedPoints: getExpectedPoints(projections, id, step.gameweek),
+  }));
+  return calculateSquadPoints(rankPoints(candidates), step.chip) - step.transferPointsCost;
 }
 
 /** The sum of `calculateStepPoints` over the gameweeks that `projections` covers. */

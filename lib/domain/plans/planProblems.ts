@@ -76,3 +76,8 @@ export function findMoveProblem(
   const isUpgrade = inPlayer.priceTenths > (move.sellPriceTenths ?? 0);
   return findPriceChange(game, move, inPlayer) ?? (isUpgrade ? { kind: 'unaffordable' } : null);
 }
+
+/** Excludes a gameweek with nothing planned, which only inherits the shortfall of the one before. */
+export function needsAttention(step: StepEvaluation): boolean {
+  return (step.moves.length > 0 || step.plannedChip !== null) && findStepProblem(step) !== null;
+}

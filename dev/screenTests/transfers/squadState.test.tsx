@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+
+import { getSampleResponse } from '@/dev/sampleSeason/getSampleResponse';
+import { SAMPLE_ENTRY_IDS } from '@/dev/sampleSeason/sampleIds';
+import { pressByLabel } from '@/dev/testing/press';
+import { renderApp } from '@/dev/testing/renderApp';
+import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
+
+import { openTransfers, overridePlayer } from './openTransfers';
+
+const getServer = setUpFakeServer();
+
+function openEntry(entryId) {
+  return renderApp(getServer(), { path: '/transfers', followedEntryIds: [entryId] });
+}
+
+test("a follower's state is dated to the last deadline", async () => {
+  await openTransfers(getServer());
+
+  expect(screen.getByText('Your team as of the GW 21 deadline')).toBeOnTheScreen();
+});
+
+test('after a free hit the previous squad and bank return', async () => {
+  await openEntry(SAMPLE_ENTRY_IDS.freeHit);
+
+  expect(await screen.findByLabelText('Bank £1.5m')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Remove Afolabi')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Remove Ødegaard')).toBeNull();
+});
+
+test("a late joiner's sell price starts from the price at joining", async () => {
+  const entryPath = `entry/${SAMPLE_ENTRY_IDS.lateJoiner}`;
+  const [{ element: playerId }] = getSampleResponse(`${entryPath}/event/21/picks/`, 'live').picks;
+  getServer().overrideResponse(`${entryPath}/transfers/`, () => []);
+  getServer().overrideResponse(`element-summary/${playerId}/`, (body) => ({
+    ...body,
+    history: body.history.map((row) => ({ ...row, value: row.round === 2 ? 140 : 100 })),
+  }));
+  overridePlayer(getServer(), playerId, { now_cost: 160, cost_change_start: 60 });
+
+  await openEntry(SAMPLE_ENTRY_IDS.lateJoiner);
+
+  expect(await screen.findByText('GK · £15.0m')).toBeOnTheScreen();
+});
+
+test('a corrected free transfer count carries into later gameweeks', async () => {
+  await openTransfers(getServer());
+
+  await pressByLabel('Free transfers: 1');
+  await pressByLabel('3');
+  await pressByLabel('Gameweek 23');
+
+  expect(screen.getByLabelText('Free transfers: 4')).toBeOnTheScreen();
+});
+
+test('the derived free transfer count can be restored', async () => {
+  await openTransfers(getServer());
+  await pressByLabel('Free transfers: 1');
+  await pressByLabel('3');
+
+  await pressByLabel('Free transfers: 3');
+  await pressByLabel('Use Armband’s count');
+
+  expect(screen.getByLabelText('Free transfers: 1')).toBeOnTheScreen();
+});
+
+test.each([
+  ['preseason', SAMPLE_ENTRY_IDS.sampleTeam],
+  ['live', SAMPLE_ENTRY_IDS.startsNextGameweek],
+])('at %s, entry %i has no public squad and is offered sign-in', async (moment, entryId) => {
+  getServer().setMoment(moment);
+
+  await openEntry(entryId);
+
+  expect(await screen.findByText('Your squad isn’t public yet')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sign in')).toBeOnTheScreen();
+});
+
+test('after the last deadline there is nothing to plan', async () => {
+  getServer().setMoment('seasonEnd');
+
+  await openEntry(SAMPLE_ENTRY_IDS.sampleTeam);
+
+  expect(await screen.findByText('No more transfers this season')).toBeOnTheScreen();
+});
