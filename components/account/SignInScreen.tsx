@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -29,14 +30,17 @@ export function SignInScreen(): ReactElement {
 function SignInAttempt({ onRetry }: { onRetry: () => void }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { SignInPage } = useRuntime().services;
+  const { services, stores } = useRuntime();
+  const [isFirstTeam] = useState(() => stores.teams.getState().teams.length === 0);
   const step = useSignIn();
   const isSignedIn = step.kind === 'signedIn';
 
-  // An effect, because following the first team must first have changed the available routes.
   useEffect(() => {
-    if (isSignedIn) navigateBack();
-  }, [isSignedIn]);
+    if (!isSignedIn) return;
+    // Following the first team removes Onboarding from the stack, so there is nothing to return to.
+    if (isFirstTeam) router.replace('/');
+    else navigateBack();
+  }, [isSignedIn, isFirstTeam]);
 
   if (step.kind === 'problem') {
     return (
@@ -64,7 +68,7 @@ function SignInAttempt({ onRetry }: { onRetry: () => void }): ReactElement {
         message="Use your email and password on the game’s own page. Armband never sees them. Google, Apple and Facebook sign-in may not work."
       />
       <View style={styles.page}>
-        <SignInPage request={step.request} onResult={step.onResult} />
+        <services.SignInPage request={step.request} onResult={step.onResult} />
       </View>
     </>
   );

@@ -9,10 +9,10 @@ import type { TransferChip } from '@/lib/domain/squad/chips';
 import type { TransferReview } from '@/lib/domain/submissions/transferReview';
 import { CHIP_LABELS } from '@/lib/format/labels';
 import { formatCount } from '@/lib/format/numbers';
-import { describeQuoteChange, describeTransferError } from './describeReview';
 import { submitTransfers } from '@/lib/manager/managerActions';
 import type { TransferQuote } from '@/types/submission';
 
+import { describeQuoteChange, describeTransferError } from './describeReview';
 import { TransferSummary } from './TransferSummary';
 
 const CHIP_WARNINGS: Record<TransferChip, string> = {

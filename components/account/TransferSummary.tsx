@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerShirt } from '@/components/shell/PlayerShirt';
+import { getPlayerName } from '@/components/transfers/describePlan';
 import { PlayerSummary } from '@/components/transfers/PlayerSummary';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -11,7 +12,6 @@ import { StatRow } from '@/components/ui/StatRow';
 import { SIZES, SPACING } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { formatCount, formatInteger, formatPrice } from '@/lib/format/numbers';
-import { getPlayerName } from '@/components/transfers/describePlan';
 import type { PricedMove } from '@/types/submission';
 
 interface TransferSummaryProps {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { CHIP_ERROR_LABELS } from '@/components/transfers/describePlan';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -13,8 +14,6 @@ import { findLineupChipError } from '@/lib/domain/lineup/editedTeam';
 import { isTransferChip } from '@/lib/domain/squad/chips';
 import { CHIP_LABELS } from '@/lib/format/labels';
 import type { ChipName } from '@/types/game';
-
-import { CHIP_ERROR_LABELS } from '@/components/transfers/describePlan';
 
 const CHIP_DESCRIPTIONS: Record<ChipName, string> = {
   bboost: 'Your bench’s points count for one gameweek. You can cancel it until the deadline.',
