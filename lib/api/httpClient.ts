@@ -16,8 +16,6 @@ const NO_REDIRECT_CONFIG: AxiosRequestConfig = {
   maxRedirects: 0,
   // React Native's Request drops the option that maxRedirects sets.
   fetchOptions: { redirect: 'manual' },
-  // Progress needs a Response that accepts a stream, which React Native's does not.
-  onDownloadProgress: undefined,
 };
 
 export interface HttpRequest {
