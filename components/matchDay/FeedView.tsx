@@ -37,7 +37,7 @@ export function FeedView({ score, index, isConfirmed }: FeedViewProps): ReactEle
     const fixture = index.fixturesById.get(event.fixtureId ?? 0);
     return [
       isCorrection(event) && 'Correction',
-      kind === 'substitution' && 'Automatic substitution',
+      kind === 'substitution' && 'Auto-sub',
       fixture && formatMatchName(game, fixture),
       multiplier > 1 && `Captain ×${multiplier}`,
       multiplier === 0 && 'On your bench',
@@ -80,7 +80,7 @@ export function FeedView({ score, index, isConfirmed }: FeedViewProps): ReactEle
       <View>{rows.reverse()}</View>
       {events.some(({ timeMs }) => timeMs === null) && (
         <AppText variant="micro" tone="muted" align="center">
-          Changes without a time happened while Armband was closed. They are listed by kick-off.
+          Changes without a time happened between Armband’s updates. They are listed by kick-off.
         </AppText>
       )}
     </>

@@ -27,7 +27,7 @@ const SECTIONS: {
     rows: [
       { kind: 'goal', icon: 'futbol' },
       { kind: 'assist', icon: 'handshake-angle' },
-      { kind: 'redCard', icon: 'square' },
+      { kind: 'redCard', icon: 'ban' },
     ],
   },
   {

@@ -35,6 +35,7 @@ function SmallLayout(props: PartProps): ReactElement {
   return (
     <FlexWidget style={{ width, height: 'match_parent' }}>
       <Overline {...props} />
+      {props.summary.kind === 'prompt' && <FlexWidget style={{ flex: 1 }} />}
       <Headline {...props} />
       <Detail {...props} />
       <FlexWidget style={{ flex: 1 }} />

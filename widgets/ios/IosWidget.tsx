@@ -7,10 +7,12 @@ import {
   foregroundStyle,
   frame,
   kerning,
+  layoutPriority,
   lineLimit,
   minimumScaleFactor,
   monospacedDigit,
   padding,
+  truncationMode,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
@@ -42,7 +44,8 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
   const metrics = props.style.metrics[hasLineup ? (isLarge ? 'large' : 'medium') : 'small'];
   const colors = props.style.colors[environment.colorScheme === 'light' ? 'light' : 'dark'];
   // The lineup's height on the smallest phone, shared by 6 rows, or by 8 under bench boost.
-  const rowHeight = (isLarge ? 160 : 96) / Math.ceil(summary.lineup.length / 2);
+  const largeLineupHeight = summary.matches.length > 0 ? 160 : 210;
+  const rowHeight = (isLarge ? largeLineupHeight : 96) / Math.ceil(summary.lineup.length / 2);
   const fillWidth = frame({ maxWidth: Infinity, alignment: 'leading' });
 
   function renderText(
@@ -156,12 +159,17 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
   const scoreColumn = (
     <VStack alignment="leading" spacing={1}>
       {renderOverline(summary.overline)}
+      {summary.kind === 'prompt' && <Spacer minLength={0} />}
       {headline}
       {detail}
       <Spacer minLength={0} />
-      {summary.captain !== '' &&
-        renderText(summary.captain, metrics.detailSize, colors.text, 'regular', 1)}
-      {updatedText}
+      {/* Truncated in the middle, so that a long name does not hide the points. */}
+      {summary.captain !== '' && (
+        <HStack modifiers={[truncationMode('middle')]}>
+          {renderText(summary.captain, metrics.detailSize, colors.text, 'regular', 1)}
+        </HStack>
+      )}
+      {summary.updatedText !== '' && updatedText}
     </VStack>
   );
 
@@ -180,7 +188,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
         <HStack spacing={0}>
           {renderOverline(summary.overline + ' · ' + summary.teamName)}
           <Spacer minLength={8} />
-          {updatedText}
+          <HStack modifiers={[layoutPriority(1)]}>{updatedText}</HStack>
         </HStack>
         <HStack alignment="firstTextBaseline" spacing={8}>
           {headline}

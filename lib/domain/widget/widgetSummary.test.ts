@@ -25,7 +25,7 @@ test.each([
       kind: 'deadline',
       overline: 'GW 2 deadline',
       headline: 'Sat 22 Aug 11:00',
-      detail: 'Last gameweek 12',
+      detail: 'GW 1: 12 pts',
       captain: 'Player 10 (C) 2',
       matches: [],
     },

@@ -117,7 +117,7 @@ function describeContent({
     return {
       ...describeDeadline(nextGameweek, nowMs),
       ...describeLineup(score, game),
-      detail: `Last gameweek ${formatInteger(score.livePoints)}`,
+      detail: `GW ${score.gameweek}: ${formatInteger(score.livePoints)} pts`,
     };
   }
   const hasNoLineup = score === null || game.currentGameweek === null;
