@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getPlayerName } from '@/components/transfers/describePlan';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
@@ -8,12 +9,11 @@ import type { StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
 
 /** A summary of the moves in `steps`, one line each. */
 export function LaterMoves({ steps }: { steps: readonly StepEvaluation[] }): ReactElement | null {
-  const { playersById } = useGame();
+  const game = useGame();
   const stepsWithMoves = steps.filter(({ transferCount }) => transferCount > 0);
   if (stepsWithMoves.length === 0) return null;
 
-  const getName = (playerId: number | null): string =>
-    (playerId !== null && playersById.get(playerId)?.name) || '';
+  const getName = (playerId: number | null): string => getPlayerName(game, playerId);
 
   return (
     <View style={styles.list}>
