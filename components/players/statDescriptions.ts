@@ -33,11 +33,11 @@ export const STAT_DESCRIPTIONS: Record<StatId, StatDescription> = {
   cleanSheets: { name: 'Clean sheets', label: 'CS', decimalCount: 0 },
   price: { name: 'Price', label: 'Price', decimalCount: 1 },
   pointsPerMillion: { name: 'Points per million', label: 'Pts/£m', decimalCount: 1, isWide: true },
-  expectedGoals: { name: 'Expected goals', label: 'xG', decimalCount: 2 },
-  expectedAssists: { name: 'Expected assists', label: 'xA', decimalCount: 2 },
+  expectedGoals: { name: 'Expected goals', label: 'xG', decimalCount: 2, isWide: true },
+  expectedAssists: { name: 'Expected assists', label: 'xA', decimalCount: 2, isWide: true },
   defensiveContribution: { name: 'Defensive contribution', label: 'DC', decimalCount: 0 },
   bonus: { name: 'Bonus', label: 'Bonus', decimalCount: 0, isWide: true },
-  ictIndex: { name: 'ICT index', label: 'ICT', decimalCount: 1 },
+  ictIndex: { name: 'ICT index', label: 'ICT', decimalCount: 1, isWide: true },
   minutes: { name: 'Minutes', label: 'Mins', decimalCount: 0 },
 };
 

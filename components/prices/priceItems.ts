@@ -9,17 +9,18 @@ export type PriceItem =
   | { type: 'header'; section: PriceSection; totalCount: number; isExpandable: boolean }
   | { type: 'row'; record: PriceRecord; isFirst: boolean; isLast: boolean };
 
-/** The list's items. A collapsed section shows its leading rows and those of `markedIds`. */
+/** A collapsed section shows its leading rows and those of `markedIds`. A lone one never collapses. */
 export function listPriceItems(
   lists: PriceLists,
   expandedSection: PriceSection | null,
   markedIds: ReadonlySet<number>,
 ): PriceItem[] {
-  return SECTIONS.flatMap((section): PriceItem[] => {
+  const sections = SECTIONS.filter((section) => lists[section].length > 0);
+  const previewRowCount = sections.length > 1 ? PREVIEW_ROW_COUNT : Infinity;
+  return sections.flatMap((section): PriceItem[] => {
     const allRecords = lists[section];
-    if (allRecords.length === 0) return [];
     const previewRecords = allRecords.filter(
-      ({ player }, index) => index < PREVIEW_ROW_COUNT || markedIds.has(player.id),
+      ({ player }, index) => index < previewRowCount || markedIds.has(player.id),
     );
     const records = section === expandedSection ? allRecords : previewRecords;
     return [

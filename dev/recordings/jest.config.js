@@ -1,8 +1,9 @@
-const { projects, testTimeout } = require('../../jest.config');
+const { projects } = require('../../jest.config');
 
 module.exports = {
   rootDir: '../..',
-  testTimeout,
+  // The first screen test also transforms the whole app.
+  testTimeout: 180_000,
   projects: projects
     .filter(({ displayName }) => displayName === 'unit' || displayName === 'ios')
     .map((project) => ({

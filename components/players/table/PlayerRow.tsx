@@ -68,7 +68,7 @@ export const PlayerRow = memo(function PlayerRow({
       onPress={() => onPress(player.id)}
       style={styles.row}
     >
-      <FixedCell width={layout.nameWidth} scrollOffset={scrollOffset}>
+      <FixedCell layout={layout} scrollOffset={scrollOffset}>
         <View style={styles.leading}>
           {isChecked === undefined && <PlayerShirt player={player} />}
           {isChecked === false && <View style={styles.emptyCheckbox} />}

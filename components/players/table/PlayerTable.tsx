@@ -5,6 +5,7 @@ import { Animated, useWindowDimensions, View } from 'react-native';
 import { STAT_DESCRIPTIONS } from '@/components/players/statDescriptions';
 import { SortHeader } from '@/components/stats/SortHeader';
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
 import { RADII, SCREEN_MARGIN, SIZES, SPACING } from '@/constants/tokens';
 import { useProjections } from '@/hooks/advice/useProjections';
@@ -88,10 +89,11 @@ export function PlayerTable({
       >
         <View style={{ width: layout.contentWidth }}>
           <View style={styles.header}>
-            <FixedCell width={layout.nameWidth} scrollOffset={scrollOffset}>
+            <FixedCell layout={layout} scrollOffset={scrollOffset}>
               <AppText variant="micro" tone="muted">
                 {formatCount(players.length, 'player')}
               </AppText>
+              {layout.isScrollable && <Icon name="left-right" size={SIZES.iconSmall} />}
             </FixedCell>
             {layout.columns.map(({ statId, width }) => {
               const { label, name, isEstimate } = STAT_DESCRIPTIONS[statId];

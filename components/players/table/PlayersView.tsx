@@ -89,6 +89,7 @@ export function PlayersView(): ReactElement {
       )}
       {listedPlayers.length > 0 ? (
         <PlayerTable
+          key={columns.join()}
           players={listedPlayers}
           columns={columns}
           sort={sort}

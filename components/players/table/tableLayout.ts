@@ -11,6 +11,7 @@ export interface TableLayout {
   nameWidth: number;
   columns: { statId: StatId; width: number }[];
   contentWidth: number;
+  isScrollable: boolean;
 }
 
 /** The name takes the width that the columns leave. When that is too little, the table scrolls. */
@@ -25,9 +26,7 @@ export function calculateTableLayout(
   }));
   const columnsWidth = columns.reduce<number>((sum, { width }) => sum + width, END_PADDING);
   const remainingWidth = viewportWidth - columnsWidth;
-  const nameWidth =
-    remainingWidth >= MIN_NAME_WIDTH * fontScale
-      ? remainingWidth
-      : SCROLLING_NAME_WIDTH * fontScale;
-  return { nameWidth, columns, contentWidth: nameWidth + columnsWidth };
+  const isScrollable = remainingWidth < MIN_NAME_WIDTH * fontScale;
+  const nameWidth = isScrollable ? SCROLLING_NAME_WIDTH * fontScale : remainingWidth;
+  return { nameWidth, columns, contentWidth: nameWidth + columnsWidth, isScrollable };
 }

@@ -4,8 +4,10 @@ import type { Player } from '@/types/player';
 
 import { splitSearchWords } from './searchText';
 
-/** The score is the edit count divided by the word length, so two letters are never corrected. */
-const FUSE_OPTIONS = { threshold: 0.4, ignoreLocation: true, includeScore: true };
+// The largest accepted edit count, as a share of the word length. A later word is compared with
+// the few names that the earlier words left, so it can be further off.
+const FIRST_WORD_THRESHOLD = 0.4;
+const LATER_WORD_THRESHOLD = 0.7;
 
 interface SearchRecord {
   player: Player;
@@ -33,23 +35,28 @@ function listTranspositions(word: string): string[] {
 }
 
 /** The words of `vocabulary` that are the fewest edits away from `word`. */
-function listCorrections(vocabulary: ReadonlySet<string>, word: string): string[] {
+function listCorrections(
+  vocabulary: ReadonlySet<string>,
+  word: string,
+  threshold: number,
+): string[] {
   // Fuse counts swapped letters as two edits, which is too many in a short word.
   const transposedWords = listTranspositions(word).filter((candidate) => vocabulary.has(candidate));
   if (transposedWords.length > 0) return transposedWords;
 
-  const results = new Fuse([...vocabulary], FUSE_OPTIONS).search(word);
+  const fuse = new Fuse([...vocabulary], { threshold, ignoreLocation: true, includeScore: true });
+  const results = fuse.search(word);
   return results.filter(({ score }) => score === results[0]?.score).map(({ item }) => item);
 }
 
 /** The records that contain `word`. When there are none, `word` is treated as a typo. */
-function matchWord(records: PlayerSearchIndex, word: string): PlayerSearchIndex {
+function matchWord(records: PlayerSearchIndex, word: string, wordIndex: number): PlayerSearchIndex {
   const exactMatches = records.filter(({ text }) => text.includes(word));
   if (exactMatches.length > 0) return exactMatches;
 
-  const corrections = new Set(
-    listCorrections(new Set(records.flatMap(({ words }) => words)), word),
-  );
+  const vocabulary = new Set(records.flatMap(({ words }) => words));
+  const threshold = wordIndex === 0 ? FIRST_WORD_THRESHOLD : LATER_WORD_THRESHOLD;
+  const corrections = new Set(listCorrections(vocabulary, word, threshold));
   return records.filter(({ words }) => words.some((candidate) => corrections.has(candidate)));
 }
 
