@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { DataFallback } from '@/components/shell/DataFallback';
@@ -29,7 +30,7 @@ const SECTIONS: { label: string; includes: (league: League) => boolean }[] = [
 function LeagueSections({ leagues }: { leagues: readonly League[] }): ReactElement[] {
   return SECTIONS.filter(({ includes }) => leagues.some(includes)).map(
     ({ label, includes }, index) => (
-      <FadeIn key={label} index={index} style={{ gap: SPACING.sm }}>
+      <FadeIn key={label} index={index} style={styles.section}>
         <SectionHeader label={label} />
         <RowGroup>
           {leagues
@@ -83,3 +84,5 @@ export function LeaguesScreen(): ReactElement {
     </ScreenShell>
   );
 }
+
+const styles = StyleSheet.create({ section: { gap: SPACING.sm } });

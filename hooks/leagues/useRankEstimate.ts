@@ -6,8 +6,8 @@ import { getPreviousRank } from '@/lib/domain/leagues/headToHead';
 import { countLoadingPicks, scoreLeague } from '@/lib/domain/leagues/leagueScores';
 import { buildLiveTable } from '@/lib/domain/leagues/liveTable';
 import {
-  getPageOfRank,
   isLargeLeague,
+  listEstimatePages,
   selectEstimateRows,
 } from '@/lib/domain/leagues/loadingPolicy';
 import type { League } from '@/types/league';
@@ -36,14 +36,14 @@ export function useClassicRankEstimate(league: League): RankEstimate | null {
   const { entryId } = useActiveTeam();
   const gameweekId = useEstimatedGameweekId(league);
   const { index } = useScoreIndex(gameweekId);
-  const pageNumbers =
-    gameweekId === null || league.rank === null ? [] : [getPageOfRank(league.rank)];
-  const { rows, hasNextPage, isOutdated } = useStandings(league, pageNumbers);
-  const isWholeLeague = pageNumbers[0] === 1 && !hasNextPage;
+  const pageNumbers = gameweekId === null ? [] : listEstimatePages(league);
+  const { pages, rows, hasNextPage, isOutdated } = useStandings(league, pageNumbers);
+  const isWholeLeague = pages.every(({ page }) => page === 1) && !hasNextPage;
+  const isUsable = pages.length === pageNumbers.length && !isOutdated;
 
   const standings = useMemo(
-    () => (isOutdated ? [] : selectEstimateRows(rows, entryId, isWholeLeague)),
-    [rows, entryId, isWholeLeague, isOutdated],
+    () => (isUsable ? selectEstimateRows(rows, entryId, isWholeLeague) : []),
+    [rows, entryId, isWholeLeague, isUsable],
   );
   const entryIds = useMemo(() => standings.map((row) => row.entryId), [standings]);
   const picks = useLeaguePicks(entryIds, gameweekId);

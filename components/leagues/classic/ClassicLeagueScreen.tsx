@@ -9,6 +9,10 @@ import type { LiveRow } from '@/types/leagueTable';
 import type { WhatIfEvent } from '@/types/simulation';
 
 import type { LeagueProps } from '../LeagueBoundary';
+import { ClassicSummary } from './ClassicSummary';
+import { describeLiveRow } from './describeLiveRow';
+import { OwnershipView } from './OwnershipView';
+import { WhatIfPanel } from './WhatIfPanel';
 import { EmptyLeagueScreen } from '../table/EmptyLeagueScreen';
 import { LeagueHeader } from '../table/LeagueHeader';
 import { LeagueTable } from '../table/LeagueTable';
@@ -16,11 +20,6 @@ import { SelectionNotice } from '../table/SelectionNotice';
 import { TableFooter } from '../table/TableFooter';
 import type { TableRowContent } from '../table/TableRow';
 import { useTableNavigation } from '../table/useTableNavigation';
-
-import { ClassicSummary } from './ClassicSummary';
-import { describeLiveRow } from './describeLiveRow';
-import { OwnershipView } from './OwnershipView';
-import { WhatIfPanel } from './WhatIfPanel';
 
 const VIEW_OPTIONS = [
   { value: 'table', label: 'Table' },

@@ -22,7 +22,7 @@ function TableNotice({ classic, onShowLive }: ClassicSummaryProps): ReactElement
   const { standings, table, liveTable, picks, loadingCount, scoreIndex, gameweekId } = classic;
   if (gameweekId === null) return null;
   if (standings.isOutdated) {
-    const message = `Not live until the official table shows Gameweek ${gameweekId}`;
+    const message = 'Not live until the official table updates';
     return <NoticeBar variant="strip" tone="neutral" icon="arrows-rotate" message={message} />;
   }
   if (onShowLive) {

@@ -15,10 +15,9 @@ import {
 } from '@/lib/domain/leagues/ownership';
 import { formatCount } from '@/lib/format/numbers';
 
+import { OwnershipRow } from './OwnershipRow';
 import { ColumnHeaders } from '../table/ColumnHeaders';
 import { LeagueList } from '../table/LeagueList';
-
-import { OwnershipRow } from './OwnershipRow';
 
 const FILTERS: { value: OwnershipFilter; label: string }[] = [
   { value: 'all', label: 'All' },
@@ -55,7 +54,7 @@ export function OwnershipView({ classic, ownEntryId }: OwnershipViewProps): Reac
         ))}
       </View>
       <AppText variant="label" tone="muted" style={styles.explanation}>
-        {`Effective ownership (EO) in ${formatCount(scores.size, 'team')}; a captain counts twice. Gain is what each point wins or loses you against their average.`}
+        {`EO is effective ownership in ${formatCount(scores.size, 'team')}. Gain is what one more point is worth to you against them.`}
       </AppText>
       {rows.length > 0 && <ColumnHeaders label="Player" minorLabel="EO" majorLabel="Gain" />}
     </View>

@@ -10,7 +10,6 @@ import { useGame } from '@/hooks/useGame';
 import type { WhatIfEvent } from '@/types/simulation';
 
 import { getPlayerName } from '../describeTeam';
-
 import { describeWhatIfEvent } from './whatIfLabels';
 import { WhatIfSheet } from './WhatIfSheet';
 

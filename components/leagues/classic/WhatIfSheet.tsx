@@ -20,7 +20,6 @@ import type { ScoreIndex } from '@/types/score';
 import type { WhatIfEvent } from '@/types/simulation';
 
 import { PLAY_STATUS_LABELS } from '../describeTeam';
-
 import { describeWhatIfEvent, WHAT_IF_BUTTONS } from './whatIfLabels';
 
 interface WhatIfSheetProps {
@@ -47,7 +46,7 @@ function CandidateRow({ player, ownership, index, onSelect }: CandidateRowProps)
           {player.name}
         </AppText>
         <AppText variant="label" tone={isOwn ? 'primary' : 'muted'}>
-          {`${isOwn ? 'Yours · ' : ''}${PLAY_STATUS_LABELS[status]} · ${Math.round(ownership?.effectiveOwnershipPct ?? 0)}%`}
+          {`${isOwn ? 'Yours · ' : ''}${PLAY_STATUS_LABELS[status]} · ${Math.round(ownership?.effectiveOwnershipPct ?? 0)}% EO`}
         </AppText>
       </View>
       <View style={styles.buttons}>

@@ -12,7 +12,6 @@ import { useGame } from '@/hooks/useGame';
 
 import { LeagueBoundary, type LeagueProps } from '../LeagueBoundary';
 import { compareParamsSchema } from '../routeParams';
-
 import { ComparisonSections } from './ComparisonSections';
 import { ComparisonSummary } from './ComparisonSummary';
 

@@ -10,16 +10,15 @@ import { useHeadToHeadTable } from '@/hooks/leagues/useHeadToHeadTable';
 import { useDataStatus } from '@/hooks/useDataStatus';
 
 import type { LeagueProps } from '../LeagueBoundary';
+import { describeHeadToHeadRow, describeUnlistedRow } from './describeHeadToHeadRow';
+import { MatchList } from './MatchList';
+import { OwnMatchCard } from './OwnMatchCard';
 import { EmptyLeagueScreen } from '../table/EmptyLeagueScreen';
 import { LeagueHeader } from '../table/LeagueHeader';
 import { LeagueTable } from '../table/LeagueTable';
 import { SelectionNotice } from '../table/SelectionNotice';
 import { TableFooter } from '../table/TableFooter';
 import { useTableNavigation } from '../table/useTableNavigation';
-
-import { describeHeadToHeadRow, describeUnlistedRow } from './describeHeadToHeadRow';
-import { MatchList } from './MatchList';
-import { OwnMatchCard } from './OwnMatchCard';
 
 const VIEW_OPTIONS = [
   { value: 'table', label: 'Table' },

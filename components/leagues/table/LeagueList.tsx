@@ -1,10 +1,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
 import { SPACING } from '@/constants/tokens';
 import type { DataStatus } from '@/hooks/useDataStatus';
-import { useTheme } from '@/hooks/useTheme';
 
 /** Rows change order on a poll, and the scroll position must not follow them. */
 const FIXED_SCROLL_POSITION = { disabled: true };
@@ -14,20 +14,13 @@ export function LeagueList<Item>({
   status,
   ...listProps
 }: FlashListProps<Item> & { status: DataStatus }): ReactElement {
-  const { colors } = useTheme();
   return (
     <FlashList
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       showsVerticalScrollIndicator={false}
       refreshControl={
-        <RefreshControl
-          refreshing={status.isRefreshing}
-          onRefresh={status.refresh}
-          tintColor={colors.primaryText}
-          colors={[colors.primaryText]}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
+        <ThemedRefreshControl refreshing={status.isRefreshing} onRefresh={status.refresh} />
       }
       {...listProps}
     />

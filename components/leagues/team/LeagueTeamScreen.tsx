@@ -18,7 +18,6 @@ import { useTransfersQuery } from '@/hooks/useGameQueries';
 import { LeagueBoundary, type LeagueProps } from '../LeagueBoundary';
 import { openTeamCompare } from '../navigation';
 import { teamParamsSchema } from '../routeParams';
-
 import { GameweekTransfers } from './GameweekTransfers';
 import { RivalActions } from './RivalActions';
 

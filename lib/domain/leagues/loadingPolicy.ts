@@ -15,8 +15,12 @@ export function isLargeLeague({ memberCount, isPrivate }: League): boolean {
   return memberCount === null ? !isPrivate : memberCount > MAX_AUTOMATIC_MEMBER_COUNT;
 }
 
-export function getPageOfRank(rank: number): number {
-  return Math.ceil(rank / PAGE_SIZE);
+/** The pages that hold the user's row and its neighbours; none while the user is unranked. */
+export function listEstimatePages({ rank, memberCount }: League): number[] {
+  if (rank === null) return [];
+  const firstRank = Math.max(1, rank - NEIGHBOUR_COUNT);
+  const lastRank = Math.max(rank, Math.min(rank + NEIGHBOUR_COUNT, memberCount ?? rank));
+  return [...new Set([firstRank, lastRank].map((value) => Math.ceil(value / PAGE_SIZE)))];
 }
 
 /** The rows that the league list ranks `entryId` against; empty when `rows` lacks the entry. */
