@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '@/constants/time';
 import type { Moment } from '@/dev/sampleSeason/moments';
 import type { FakeGameServer } from '@/dev/server/startFakeGameServer';
-import type { MatchDay } from '@/lib/matchDay/matchDay';
 import { createRuntime } from '@/lib/runtime/runtime';
 import { NOTIFICATION_KINDS, type NotificationKind } from '@/types/notification';
 
@@ -34,8 +33,6 @@ export function advanceToMoment(server: FakeGameServer, moment: Moment): void {
 }
 
 /** One background run in a new process, on the storage of `services`. */
-export function runBackgroundTask(
-  services: TestServices,
-): ReturnType<MatchDay['refreshInBackground']> {
+export function runBackgroundTask(services: TestServices): Promise<void> {
   return createRuntime(services).matchDay.refreshInBackground();
 }
