@@ -9,7 +9,7 @@ import { MAX_CONCURRENT_PICKS_REQUESTS } from './networkPolicy';
 
 const BATCH_INTERVAL_MS = 250;
 
-export interface LeaguePicksStore {
+interface LeaguePicksStore {
   getSnapshot: () => LeaguePicks;
   /** Loads the picks and keeps them current until the returned function is called. */
   subscribe: (listener: () => void) => () => void;

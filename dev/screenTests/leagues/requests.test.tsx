@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { TableRow } from '@/components/leagues/table/TableRow';
 import { MINUTE_MS } from '@/constants/time';
 import { SAMPLE_LEAGUE_IDS } from '@/dev/sampleSeason/sampleIds';
+import { mockViewLayout } from '@/dev/testing/mockViewLayout';
 import { pressByLabel } from '@/dev/testing/press';
 import { overridePlayerStats } from '@/dev/testing/responseOverrides';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
@@ -10,6 +11,7 @@ import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
 import { getRowLabel, PICKS_PATH, renderLeague, waitForPicks } from './leagueScreens';
 
 const getServer = setUpFakeServer();
+beforeAll(mockViewLayout);
 
 function listRequestPaths(pattern = /./) {
   return getServer()

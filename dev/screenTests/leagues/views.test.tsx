@@ -1,12 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SAMPLE_LEAGUE_IDS } from '@/dev/sampleSeason/sampleIds';
+import { mockViewLayout } from '@/dev/testing/mockViewLayout';
 import { pressByLabel } from '@/dev/testing/press';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
 
 import { getRowLabel, renderLeague } from './leagueScreens';
 
 const getServer = setUpFakeServer();
+beforeAll(mockViewLayout);
 
 test('the summary shows the chance of being top after the gameweek', async () => {
   await renderLeague(getServer());

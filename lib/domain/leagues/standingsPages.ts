@@ -10,7 +10,7 @@ interface Page<Row> {
   rows: readonly Row[];
 }
 
-export interface MergedRows<Row> {
+interface MergedRows<Row> {
   /** One row per entry, in the official order. */
   rows: Row[];
   /** Entries on two pages. Each has displaced another entry, which is then on no loaded page. */

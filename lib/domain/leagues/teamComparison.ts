@@ -10,7 +10,7 @@ export interface ComparedPick {
 }
 
 /** Each list holds the players whose points count, highest points first. */
-export interface TeamComparison {
+interface TeamComparison {
   shared: ComparedPick[];
   firstOnly: ComparedPick[];
   secondOnly: ComparedPick[];
