@@ -2,10 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import type { TestServicesOptions } from '@/dev/testing/createTestServices';
-import { createStep, createStoredPlan } from '@/dev/testing/plans';
+import { createStep, createStoredPlan, createTransferPlan } from '@/dev/testing/plans';
 import { pressByLabel } from '@/dev/testing/press';
 import { renderApp } from '@/dev/testing/renderApp';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
+import { createStoreEntry } from '@/dev/testing/storedData';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/httpClient';
 
 import {
@@ -147,6 +148,19 @@ test('a follower’s Submit prompts for sign-in and sends nothing', async () => 
   await pressByLabel('Submit');
 
   await screen.findByText('Sign in to submit');
+  expect(listSubmissions()).toEqual([]);
+});
+
+test('Submit on another followed team says so and sends nothing', async () => {
+  const plan = createTransferPlan({ teamId: '2026-1002', steps: [createStep(22, [], 'freehit')] });
+  await renderManagerApp(getServer(), path, {
+    followedEntryIds: [1002, 1001],
+    storedData: createStoreEntry('plans', { plans: [plan] }),
+  });
+
+  await pressByLabel('Submit');
+
+  await screen.findByText('Not your team');
   expect(listSubmissions()).toEqual([]);
 });
 
