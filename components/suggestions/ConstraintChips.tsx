@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import type { SuggestionRequest } from '@/lib/domain/suggestions/planSearch';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { useGame } from '@/hooks/useGame';
 import { sortPlayers } from '@/lib/domain/players/playerSort';
 import type { SquadState } from '@/lib/domain/squad/squadState';
+import type { SuggestionRequest } from '@/lib/domain/suggestions/planSearch';
 import type { Suggestion } from '@/lib/domain/suggestions/suggestPlans';
 import type { Player } from '@/types/player';
 import type { Projections } from '@/types/projection';

@@ -2,9 +2,9 @@ import { findStepProblem } from '@/lib/domain/plans/planProblems';
 import { suggestPlans } from '@/lib/domain/suggestions/suggestPlans';
 import { runToCompletion } from '@/lib/tasks/runToCompletion';
 
-import { searchExhaustively } from '../testing/suggestionRecords';
 import { openRecordingSet } from './recordingSets';
 import { readSuggestionRequest } from './suggestionRequest';
+import { searchExhaustively } from '../testing/suggestionRecords';
 
 const recording = openRecordingSet('2026-27/mini-league-gw19-live');
 
