@@ -24,6 +24,8 @@ function armTimer(timerId: number, timer: Timer): void {
   clearTimeout(timer.handle);
   timers.set(timerId, timer);
   timer.handle = setTimeout(() => fireTimer(timerId, timer), Math.max(0, timer.dueMs - Date.now()));
+  // A response that settles after its test arms a timer, which must not keep Jest running.
+  timer.handle.unref();
 }
 
 function fireTimer(timerId: number, timer: Timer): void {

@@ -10,8 +10,9 @@ import { openTransfers, overridePlayer } from './openTransfers';
 
 const getServer = setUpFakeServer();
 
-function openEntry(entryId) {
-  return renderApp(getServer(), { path: '/transfers', followedEntryIds: [entryId] });
+async function openEntry(entryId) {
+  const app = await renderApp(getServer(), { path: '/transfers', followedEntryIds: [entryId] });
+  await app.waitUntilIdle();
 }
 
 test("a follower's state is dated to the last deadline", async () => {
