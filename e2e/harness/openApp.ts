@@ -23,6 +23,8 @@ export interface OpenAppOptions {
   viewport?: keyof typeof VIEWPORTS;
   appearance?: 'dark' | 'light';
   moment?: Moment;
+  /** Served in place of the sample season. */
+  recordingDirectory?: string;
   followedEntryIds?: number[];
   /** Further storage values by key. They replace those of the options above. */
   storedData?: Record<string, string>;
@@ -50,12 +52,13 @@ export async function openApp({
   viewport = 'medium',
   appearance = 'dark',
   moment,
+  recordingDirectory,
   followedEntryIds,
   storedData,
   prepareServer,
 }: OpenAppOptions = {}): Promise<OpenedApp> {
   const appUrl = getAppUrl();
-  const server = await startFakeGameServer({ moment });
+  const server = await startFakeGameServer({ moment, recordingDirectory });
   openResources.push(server);
   prepareServer?.(server);
   const browser = await launchChromium(GAME_SERVER_PORT, server.port);
