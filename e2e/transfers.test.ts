@@ -119,6 +119,7 @@ test('the sheets of the planner fit a small phone', async () => {
 
   await tapButton(page, /^Plan:/);
   await tapButton(page, 'Rename');
+  await waitForAnimations(page);
   await page.getByRole('textbox', { name: 'Plan name' }).fill('free hit for the blank');
   await tapButton(page, 'Save name');
   await page.getByText('Another plan has this name').waitFor();

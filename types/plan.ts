@@ -19,7 +19,7 @@ const planStepSchema = z.object({
 });
 export type PlanStep = z.infer<typeof planStepSchema>;
 
-export const transferPlanSchema = z.object({
+const transferPlanSchema = z.object({
   id: z.string(),
   /** `FollowedTeam.id`. */
   teamId: z.string(),

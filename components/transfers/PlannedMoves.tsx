@@ -35,7 +35,7 @@ function PointsStrip({ planner, step, projections }: PointsStripProps): ReactEle
   const stepPoints = calculateStepPoints(game, projections, step);
   const planPoints = calculatePlanPoints(game, projections, evaluations);
   const gain = planPoints - calculatePlanPoints(game, projections, evaluatePlan(game, state, []));
-  const gainText = gain === 0 ? '' : ` (${formatSignedNumber(gain, 1)})`;
+  const gainText = gain === 0 ? '' : ` (${formatSignedNumber(gain, 1)} vs no moves)`;
   return (
     <NoticeBar
       variant="strip"

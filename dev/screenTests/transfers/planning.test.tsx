@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { mockViewLayout } from '@/dev/testing/mockViewLayout';
 import { createStep } from '@/dev/testing/plans';
 import { pressByLabel } from '@/dev/testing/press';
 import { renderApp } from '@/dev/testing/renderApp';
@@ -9,6 +10,8 @@ import { openTransfers, overridePlayer, PLAYER_IDS } from './openTransfers';
 
 const getServer = setUpFakeServer();
 const { thorncroft, harfield, brooklow, odegaard, marford } = PLAYER_IDS;
+
+beforeAll(mockViewLayout);
 
 async function searchPicker(name, clubName) {
   fireEvent.changeText(await screen.findByLabelText('Search players'), name);

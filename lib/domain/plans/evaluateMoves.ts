@@ -13,7 +13,7 @@ export interface MoveEvaluation extends PlannedMove {
   error: MoveError | null;
 }
 
-export interface MovesEvaluation {
+interface MovesEvaluation {
   moves: MoveEvaluation[];
   /** After the complete moves that have no error. A removed player without a replacement stays. */
   squad: Squad;

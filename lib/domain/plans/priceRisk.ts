@@ -9,7 +9,7 @@ import { evaluatePlan } from './evaluatePlan';
 
 const CHANGES_TENTHS = { up: 1, down: -1, none: 0 };
 
-export interface PriceRisk {
+interface PriceRisk {
   gameweek: number;
   shortfallTenths: number;
 }

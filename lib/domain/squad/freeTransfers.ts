@@ -6,10 +6,10 @@ import { findPlayedChip, isTransferChip } from './chips';
 export const MAX_FREE_TRANSFER_COUNT = 5;
 /** Per gameweek, unless transfers are unlimited. */
 export const MAX_TRANSFER_COUNT = 20;
-export const POINTS_PER_EXTRA_TRANSFER = 4;
+const POINTS_PER_EXTRA_TRANSFER = 4;
 
 /** One gameweek's transfers. */
-export interface TransferUsage {
+interface TransferUsage {
   /** Before any transfer of the gameweek. Null means unlimited, in an entry's first gameweek. */
   freeTransferCount: number | null;
   transferCount: number;

@@ -14,7 +14,7 @@ import {
 } from './sellPrice';
 import type { SquadMember, SquadState } from './squadState';
 
-export interface PublicRecords {
+interface PublicRecords {
   /** The picks of the last deadline. */
   latestPicks: EntryPicks;
   /** The picks of `getSquadGameweek(latestPicks)`. */
