@@ -20,6 +20,13 @@ export const TYPOGRAPHY = {
     letterSpacing: 0.4,
     textTransform: 'uppercase',
   },
+  titleCompact: {
+    fontFamily: headingBold,
+    fontSize: 22,
+    lineHeight: 24,
+    letterSpacing: 0.3,
+    textTransform: 'uppercase',
+  },
   heading: { fontFamily: headingSemiBold, fontSize: 22, lineHeight: 26 },
   subheading: { fontFamily: headingSemiBold, fontSize: 18, lineHeight: 22 },
   button: {

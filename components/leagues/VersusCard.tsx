@@ -28,9 +28,7 @@ function listDetails(game: GameIndex, { score, entryId }: LiveMatchSide): string
   return [
     describeCaptain(game, score),
     ...(activeChip === null ? [] : [CHIP_LABELS[activeChip]]),
-    ...(transferPointsCost > 0
-      ? [`After ${formatInteger(-transferPointsCost)} transfer cost`]
-      : []),
+    ...(transferPointsCost > 0 ? [`After ${formatInteger(-transferPointsCost)} hit`] : []),
   ];
 }
 
@@ -91,7 +89,12 @@ export function VersusCard({ sides, overallGap = null, footer }: VersusCardProps
             value={formatSignedNumber(first.points - second.points)}
           />
           {overallGap !== null && (
-            <Stat align="center" label="Overall gap" value={formatSignedNumber(overallGap)} />
+            <Stat
+              align="center"
+              label="Overall"
+              accessibilityLabel={`Overall gap ${formatSignedNumber(overallGap)}`}
+              value={formatSignedNumber(overallGap)}
+            />
           )}
         </View>
         <SidePoints side={second} isFirst={false} />
@@ -111,7 +114,7 @@ export function VersusCard({ sides, overallGap = null, footer }: VersusCardProps
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xs },
+  content: { gap: SPACING.xs + SPACING.xxs },
   row: { flexDirection: 'row', gap: SPACING.sm },
   side: { flex: 1 },
   firstPoints: { minWidth: SIZES.button, alignItems: 'flex-start', justifyContent: 'center' },

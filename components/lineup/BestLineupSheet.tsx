@@ -86,6 +86,7 @@ function AdviceSummary({
       <ListRow
         key={`${label}-${player.id}`}
         title={player.name}
+        accessibilityLabel={`${player.name}, ${label}, ${formatDecimal(getPoints(player.id), 1)} expected points`}
         leading={<PlayerShirt player={player} size={SIZES.shirtSmall} />}
         trailing={
           <>

@@ -10,6 +10,7 @@ import { Tag } from '@/components/ui/Tag';
 import { SPACING } from '@/constants/tokens';
 import type { DataStatus } from '@/hooks/useDataStatus';
 import { useGame } from '@/hooks/useGame';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { findGameweek } from '@/lib/domain/game/gameweeks';
 import { CHIP_LABELS, ESTIMATE_NOTICE } from '@/lib/format/labels';
 import { formatInteger } from '@/lib/format/numbers';
@@ -23,12 +24,18 @@ interface ScoreSummaryProps {
   trailingStat: ReactNode;
 }
 
-function describeRemainingPlayers({ playingCount, toPlayCount }: GameweekScore): string {
+function describeRemainingPlayers(
+  { playingCount, toPlayCount }: GameweekScore,
+  isNarrow: boolean,
+): string {
+  const remainingCount = playingCount + toPlayCount;
+  if (remainingCount === 0) return 'All played';
+  if (isNarrow) return `${remainingCount} left`;
   const parts = [
     playingCount > 0 && `${playingCount} playing`,
     toPlayCount > 0 && `${toPlayCount} to play`,
   ];
-  return parts.filter(Boolean).join(' · ') || 'All played';
+  return parts.filter(Boolean).join(' · ');
 }
 
 export function ScoreSummary({
@@ -38,6 +45,7 @@ export function ScoreSummary({
   trailingStat,
 }: ScoreSummaryProps): ReactElement {
   const averagePoints = findGameweek(useGame(), score.gameweek)?.averagePoints ?? 0;
+  const isNarrow = useIsNarrowScreen();
   const { livePoints, projectedPoints, activeChip, transferPointsCost } = score;
   // After confirmation the picks can still be the deadline lineup for a while.
   const isFinal = isConfirmed && projectedPoints === livePoints;
@@ -50,7 +58,7 @@ export function ScoreSummary({
             <NoticeBar
               variant="strip"
               message={ESTIMATE_NOTICE}
-              trailingText={describeRemainingPlayers(score)}
+              trailingText={describeRemainingPlayers(score, isNarrow)}
             />
           )}
           <ConnectionNotice variant="strip" status={status} />

@@ -95,7 +95,7 @@ export function describePick(
     clubShortName: getClub(game, player.clubId).shortName,
     isGoalkeeper: player.position === 'GK',
     value: hasPoints ? formatInteger(points) : undefined,
-    detail: isAbsentCaptain ? 'Absent' : status.detail,
+    detail: status.detail,
     plateTone: score.status,
     captainBadge: pick.isCaptain ? captainBadge : pick.isVice ? 'V' : undefined,
     bonus: score.bonus,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FadeIn } from '@/components/ui/FadeIn';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useFeedEvents } from '@/hooks/matchDay/useFeedEvents';
 import { useGame } from '@/hooks/useGame';
@@ -58,18 +59,19 @@ export function FeedView({ score, index, isConfirmed }: FeedViewProps): ReactEle
     );
   }
   const rows = events.map((event, eventIndex) => (
-    <FeedRow
-      key={event.id}
-      playerId={event.playerId}
-      kind={event.kind}
-      title={describeFeedEvent(event, game)}
-      subtitle={describeContext(event)}
-      points={event.points}
-      totalPoints={sumPoints(events.slice(0, eventIndex + 1))}
-      isEstimate={isEstimate(event)}
-      isFirst={eventIndex === events.length - 1}
-      isLast={eventIndex === 0}
-    />
+    <FadeIn key={event.id} index={events.length - 1 - eventIndex}>
+      <FeedRow
+        playerId={event.playerId}
+        kind={event.kind}
+        title={describeFeedEvent(event, game)}
+        subtitle={describeContext(event)}
+        points={event.points}
+        totalPoints={sumPoints(events.slice(0, eventIndex + 1))}
+        isEstimate={isEstimate(event)}
+        isFirst={eventIndex === events.length - 1}
+        isLast={eventIndex === 0}
+      />
+    </FadeIn>
   ));
   return (
     <>

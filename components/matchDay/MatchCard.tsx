@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AnimatedNumber } from '@/components/ui/AnimatedNumber';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -78,7 +79,7 @@ export function MatchCard({
           <AppText variant="subheading">{homeClub.shortName}</AppText>
         </View>
         <View style={styles.state}>
-          <AppText variant="numberMedium">{headline}</AppText>
+          <AnimatedNumber variant="numberMedium" value={headline} />
           <View style={styles.caption}>
             {isLive && <LiveDot />}
             <AppText variant="micro" tone={isLive ? 'primary' : 'muted'}>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FadeIn } from '@/components/ui/FadeIn';
 import { useNowMs } from '@/hooks/useNowMs';
 import { isFixtureLive } from '@/lib/domain/game/fixtureState';
 import { listFixturePicks, listMatches } from '@/lib/domain/matches/matchList';
@@ -43,24 +44,25 @@ export function MatchesView({ index, score, isConfirmed }: MatchesViewProps): Re
   }
   return (
     <>
-      {fixtures.map((fixture) => {
+      {fixtures.map((fixture, fixtureIndex) => {
         const fixturePicks = listFixturePicks(picks, fixture.id);
         return (
-          <MatchCard
-            key={fixture.id}
-            fixture={fixture}
-            picks={fixturePicks}
-            nowMs={nowMs}
-            isExpanded={expandedIds.includes(fixture.id)}
-            onToggle={() => toggleFixture(fixture.id)}
-          >
-            <MatchDetailsPanel
+          <FadeIn key={fixture.id} index={fixtureIndex}>
+            <MatchCard
               fixture={fixture}
-              index={index}
               picks={fixturePicks}
-              isConfirmed={isConfirmed}
-            />
-          </MatchCard>
+              nowMs={nowMs}
+              isExpanded={expandedIds.includes(fixture.id)}
+              onToggle={() => toggleFixture(fixture.id)}
+            >
+              <MatchDetailsPanel
+                fixture={fixture}
+                index={index}
+                picks={fixturePicks}
+                isConfirmed={isConfirmed}
+              />
+            </MatchCard>
+          </FadeIn>
         );
       })}
     </>

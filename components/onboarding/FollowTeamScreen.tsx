@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
+import { SPACING } from '@/constants/tokens';
 import { useEntryLookup, type LookupProblem } from '@/hooks/useEntryLookup';
 import { useRuntime } from '@/hooks/useRuntime';
 import { followEntry, setActiveTeam } from '@/lib/teams/teamActions';
@@ -71,7 +72,7 @@ export function FollowTeamScreen({
       }
     >
       {introduction}
-      <View>
+      <View style={styles.field}>
         <TextField
           label="Team ID"
           placeholder="1234567"
@@ -99,6 +100,7 @@ export function FollowTeamScreen({
 }
 
 const styles = StyleSheet.create({
+  field: { marginTop: SPACING.sm },
   help: { alignSelf: 'flex-start' },
   closing: { flexGrow: 1, justifyContent: 'flex-end' },
 });

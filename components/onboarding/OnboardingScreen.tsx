@@ -1,25 +1,30 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SignInButton } from '@/components/account/SignInButton';
 import { INDEPENDENCE_NOTICE } from '@/components/settings/notices';
 import { AppText } from '@/components/ui/AppText';
 import { BrandMark } from '@/components/ui/BrandMark';
-import { SPACING } from '@/constants/tokens';
+import { SIZES, SPACING } from '@/constants/tokens';
 
 import { FollowTeamScreen } from './FollowTeamScreen';
 
 const BRAND_MARK_SIZE = 84;
+/** Below this window height, a stacked brand block would push the team's card out of view. */
+const MIN_STACKED_HEIGHT = 780;
 
 export function OnboardingScreen(): ReactElement {
+  const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
   return (
     <FollowTeamScreen
       introduction={
         <View style={styles.introduction}>
-          <BrandMark size={BRAND_MARK_SIZE} />
-          <AppText variant="display" role="heading" style={styles.name}>
-            Armband
-          </AppText>
+          <View style={isStacked ? styles.stackedBrand : styles.inlineBrand}>
+            <BrandMark size={isStacked ? BRAND_MARK_SIZE : SIZES.button} />
+            <AppText variant="display" role="heading">
+              Armband
+            </AppText>
+          </View>
           <AppText tone="muted">
             Your points, bonus and mini-leagues, live. Free, with no ads and no tracking.
           </AppText>
@@ -36,6 +41,12 @@ export function OnboardingScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingTop: SPACING.xl, paddingBottom: SPACING.lg },
-  name: { marginTop: SPACING.md },
+  introduction: { paddingBottom: SPACING.sm },
+  stackedBrand: { gap: SPACING.md, paddingTop: SPACING.xl },
+  inlineBrand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
 });

@@ -144,7 +144,7 @@ const useStyles = createThemedStyles(({ colors, plates }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.xxs + SIZES.border,
     paddingHorizontal: SIZES.border,
   },
   namePlate: {

@@ -70,6 +70,10 @@ describe('calculatePitchLayout', () => {
     expect(Math.min(...cardWidths)).toBeGreaterThan(44);
   });
 
+  test('increases the height on a wide screen', () => {
+    expect(createLayout({ width: 398 }).height).toBeGreaterThan(createLayout().height);
+  });
+
   test('increases the height with fontScale', () => {
     expect(createLayout({ fontScale: 1.3 }).height).toBeGreaterThan(createLayout().height);
   });

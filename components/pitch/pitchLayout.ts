@@ -3,6 +3,9 @@ import { MAX_FONT_SCALES } from '@/constants/tokens';
 export const SHIRT_HEIGHT = 36;
 const PLATES_HEIGHT = 40;
 const MAX_CARD_WIDTH = 72;
+/** The pitch of a 390 pt screen. A wider pitch has wider cards and taller rows. */
+const REFERENCE_WIDTH = 358;
+const MAX_PITCH_SCALE = 1.12;
 const MIN_CARD_GAP = 3;
 /** Free width beside the outermost cards, in which substitution arrows run. */
 const MIN_SIDE_MARGIN = 10;
@@ -47,9 +50,10 @@ export function calculatePitchLayout({
 }: PitchLayoutInput): PitchLayout {
   const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALES.dense);
   const cardHeight = SHIRT_HEIGHT + Math.ceil(PLATES_HEIGHT * textScale);
-  const rowStride = cardHeight + ROW_GAP;
+  const pitchScale = Math.min(Math.max(width / REFERENCE_WIDTH, 1), MAX_PITCH_SCALE);
+  const rowStride = Math.round((cardHeight + ROW_GAP) * pitchScale);
   const fieldHeight =
-    FIELD_TOP_PADDING + rowIds.length * rowStride - ROW_GAP + FIELD_BOTTOM_PADDING;
+    FIELD_TOP_PADDING + (rowIds.length - 1) * rowStride + cardHeight + FIELD_BOTTOM_PADDING;
   const benchY = fieldHeight + Math.ceil(BENCH_LABEL_HEIGHT * textScale);
 
   function calculateRow(
@@ -59,7 +63,10 @@ export function calculatePitchLayout({
   ): CardRectangle[] {
     const gapCount = ids.length - 1;
     const availableWidth = width - 2 * MIN_SIDE_MARGIN - gapCount * MIN_CARD_GAP;
-    const cardWidth = Math.min(MAX_CARD_WIDTH * textScale, availableWidth / ids.length);
+    const cardWidth = Math.min(
+      MAX_CARD_WIDTH * Math.max(textScale, pitchScale),
+      availableWidth / ids.length,
+    );
     const freeWidth = width - ids.length * cardWidth;
     const margin = Math.max(MIN_SIDE_MARGIN, freeWidth / (ids.length + 1));
     const gap = (freeWidth - 2 * margin) / Math.max(gapCount, 1);

@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import Svg, { G, Rect, Text } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
-import { OPACITIES, SPACING } from '@/constants/tokens';
+import { DURATIONS_MS, OPACITIES, SPACING } from '@/constants/tokens';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
 import { useTheme } from '@/hooks/useTheme';
@@ -26,7 +26,10 @@ interface PointsChartProps {
   scaleRows?: readonly GameweekPoints[];
 }
 
-/** One bar per gameweek. It opens on the latest and scrolls back through the season. */
+/**
+ * One bar per gameweek. It opens on the latest and scrolls back through the season. The scale
+ * covers the gameweeks in view.
+ */
 export function PointsChart({
   history,
   barHeight,
@@ -36,6 +39,7 @@ export function PointsChart({
   const fontScale = useDenseFontScale();
   const scrollRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
+  const [hiddenRecentCount, setHiddenRecentCount] = useState(0);
 
   if (history.length === 0) {
     return (
@@ -50,13 +54,27 @@ export function PointsChart({
     viewportWidth / Math.min(fittingCount, history.length),
     MAX_COLUMN_WIDTH,
   );
-  const maxPoints = Math.max(HIGH_POINTS, ...scaleRows.map(({ points }) => points));
+  const endIndex = history.length - hiddenRecentCount;
+  const visibleGameweeks = history
+    .slice(Math.max(0, endIndex - fittingCount), endIndex)
+    .map(({ gameweek }) => gameweek);
+  const maxPoints = Math.max(
+    HIGH_POINTS,
+    ...scaleRows
+      .filter(({ gameweek }) => visibleGameweeks.includes(gameweek))
+      .map(({ points }) => points),
+  );
   const labelHeight = TYPOGRAPHY.micro.lineHeight * fontScale + SPACING.xs;
   const baselineY = labelHeight + barHeight;
   const textProps = {
     textAnchor: 'middle',
     fontSize: TYPOGRAPHY.micro.fontSize * fontScale,
   } as const;
+
+  function updateHiddenRecentCount({ contentOffset, contentSize }: NativeScrollEvent): void {
+    const hiddenWidth = contentSize.width - viewportWidth - contentOffset.x;
+    setHiddenRecentCount(hiddenWidth > 0 ? Math.round(hiddenWidth / columnWidth) : 0);
+  }
 
   function getBarColor(points: number): string {
     if (points < 0) return colors.error;
@@ -77,12 +95,14 @@ export function PointsChart({
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={DURATIONS_MS.short}
+        onScroll={(event) => updateHiddenRecentCount(event.nativeEvent)}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
       >
         <Svg width={columnWidth * history.length} height={baselineY + labelHeight}>
           {viewportWidth > 0 &&
             history.map(({ gameweek, points }, index) => {
-              const height = Math.max(MIN_BAR_HEIGHT, (points / maxPoints) * barHeight);
+              const height = Math.max(MIN_BAR_HEIGHT, Math.min(1, points / maxPoints) * barHeight);
               const centerX = (index + 0.5) * columnWidth;
               const barWidth = columnWidth - SPACING.xs;
               return (

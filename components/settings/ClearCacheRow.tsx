@@ -3,13 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { useRuntime } from '@/hooks/useRuntime';
+import { formatByteCount } from '@/lib/format/numbers';
 
 export function ClearCacheRow(): ReactElement {
   const { recordCache, serverData } = useRuntime();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [sizeText, setSizeText] = useState(
-    () => `${(recordCache.getSize() / 1_000_000).toFixed(1)} MB`,
-  );
+  const [sizeText, setSizeText] = useState(() => {
+    const size = recordCache.getSize();
+    return size === 0 ? 'Empty' : formatByteCount(size);
+  });
 
   function clearCache(): void {
     void serverData.remove(() => true);

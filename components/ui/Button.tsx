@@ -70,10 +70,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.card,
   },
-  compact: { minHeight: SIZES.touchTarget, borderRadius: RADII.md },
+  compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg, borderRadius: RADII.md },
   primary: { backgroundColor: colors.primary },
   secondary: {
     backgroundColor: colors.surface,

@@ -38,9 +38,10 @@ export function ListRow({
   toggle,
   isDestructive = false,
   isDisabled = false,
-  accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
+  accessibilityLabel,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const spokenLabel = accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ');
   const rowStyle = [styles.row, isDisabled && styles.disabled];
   const content = (
     <>
@@ -73,28 +74,54 @@ export function ListRow({
       )}
       {trailing}
       {toggle && (
-        <Switch
-          accessibilityLabel={title}
-          value={toggle.isOn}
-          onValueChange={toggle.onChange}
-          disabled={isDisabled}
-          thumbColor={colors.thumb}
-          trackColor={{ false: colors.outlineStrong, true: colors.primary }}
-        />
+        <View aria-hidden style={styles.switch}>
+          <Switch
+            value={toggle.isOn}
+            disabled={isDisabled}
+            thumbColor={colors.thumb}
+            trackColor={{ false: colors.outlineStrong, true: colors.primary }}
+          />
+        </View>
       )}
       {isChecked && <Icon name="check" tone="primary" />}
       {hasChevron && <Icon name="chevron-right" size={SIZES.iconSmall} />}
     </>
   );
 
+  if (toggle) {
+    return (
+      <Touchable
+        role="switch"
+        aria-checked={toggle.isOn}
+        accessibilityLabel={title}
+        accessibilityHint={subtitle}
+        disabled={isDisabled}
+        isScaledOnPress={false}
+        onPress={() => toggle.onChange(!toggle.isOn)}
+        style={rowStyle}
+      >
+        {content}
+      </Touchable>
+    );
+  }
   if (!onPress) {
-    return <View style={rowStyle}>{content}</View>;
+    // `trailing` can hold a button, which an accessible parent would hide from screen readers.
+    const isReadAsOne = trailing === undefined || accessibilityLabel !== undefined;
+    return (
+      <View
+        accessible={isReadAsOne}
+        accessibilityLabel={isReadAsOne ? spokenLabel : undefined}
+        style={rowStyle}
+      >
+        {content}
+      </View>
+    );
   }
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'radio'}
       aria-checked={isChecked}
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={spokenLabel}
       disabled={isDisabled}
       onPress={onPress}
       style={rowStyle}
@@ -115,6 +142,8 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: OPACITIES.dimmed },
   icon: { width: SIZES.iconLarge, alignItems: 'center' },
-  titles: { flex: 1 },
-  value: { maxWidth: '62%' },
+  titles: { flex: 1, minWidth: '25%' },
+  value: { flexShrink: 1, maxWidth: '62%' },
+  // The whole row is the touch target.
+  switch: { pointerEvents: 'none' },
 });

@@ -3,6 +3,7 @@ import { CircularProgress } from 'react-native-circular-progress';
 
 import type { Tone } from '@/constants/themes';
 import { SIZES } from '@/constants/tokens';
+import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -22,9 +23,10 @@ export function ProgressRing({
   size = SIZES.row,
 }: ProgressRingProps): ReactElement {
   const { colors, tones } = useTheme();
+  const fontScale = useDenseFontScale();
   return (
     <CircularProgress
-      size={size}
+      size={size * fontScale}
       width={STROKE_WIDTH}
       fill={progressPct}
       rotation={0}

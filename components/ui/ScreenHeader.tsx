@@ -2,12 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/tokens';
+import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { LiveDot } from './LiveDot';
 import { Touchable } from './Touchable';
+
+/** A longer title would not fit one line between the buttons of a 360 pt screen. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 16;
 
 interface ScreenHeaderProps {
   title: string;
@@ -28,9 +32,10 @@ export function ScreenHeader({
   onBack,
   onTitlePress,
   titleHint,
-  titleLineCount = 1,
+  titleLineCount = 2,
   right,
 }: ScreenHeaderProps): ReactElement {
+  const isTitleLong = title.length * useDenseFontScale() > MAX_FULL_SIZE_TITLE_LENGTH;
   const titleBlock = (
     <>
       {overline !== undefined && (
@@ -42,7 +47,12 @@ export function ScreenHeader({
         </View>
       )}
       <View style={styles.line}>
-        <AppText variant="title" role="heading" numberOfLines={titleLineCount} style={styles.text}>
+        <AppText
+          variant={isTitleLong ? 'titleCompact' : 'title'}
+          role="heading"
+          numberOfLines={titleLineCount}
+          style={styles.text}
+        >
           {title}
         </AppText>
         {onTitlePress && <Icon name="chevron-down" size={SIZES.iconSmall} />}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/tokens';
+import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -17,6 +18,8 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  // Five enlarged `micro` labels would touch each other.
+  const labelVariant = useDenseFontScale() > 1 ? 'tiny' : 'micro';
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -47,7 +50,7 @@ export function TabBar({
             style={styles.tab}
           >
             {options?.tabBarIcon?.({ focused: isFocused, color, size: SIZES.iconLarge })}
-            <AppText variant="micro" color={color} numberOfLines={1}>
+            <AppText variant={labelVariant} color={color} numberOfLines={1}>
               {label}
             </AppText>
           </Touchable>

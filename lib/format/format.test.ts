@@ -1,6 +1,12 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/time';
 
-import { formatInteger, formatOrdinal, formatPrice, formatSignedNumber } from './numbers';
+import {
+  formatByteCount,
+  formatInteger,
+  formatOrdinal,
+  formatPrice,
+  formatSignedNumber,
+} from './numbers';
 import { formatDayAndTime, formatDuration, formatRelativeTime } from './times';
 
 test.each([
@@ -9,6 +15,8 @@ test.each([
   [formatSignedNumber, 5, '+5'],
   [formatSignedNumber, -0.2, '0'],
   [formatPrice, -5, '−£0.5m'],
+  [formatByteCount, 48_200, '49 KB'],
+  [formatByteCount, 1_240_000, '1.2 MB'],
   [formatOrdinal, 22, '22nd'],
   [formatOrdinal, 1013, '1,013th'],
   [formatDuration, 6 * DAY_MS + 18 * HOUR_MS, '6d 18h'],

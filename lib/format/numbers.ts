@@ -18,6 +18,12 @@ export function formatPrice(priceTenths: number): string {
   return `${priceTenths < 0 ? MINUS_SIGN : ''}£${(Math.abs(priceTenths) / 10).toFixed(1)}m`;
 }
 
+/** 1,240,000 gives "1.2 MB"; 48,200 gives "49 KB". */
+export function formatByteCount(byteCount: number): string {
+  const kilobyteCount = Math.ceil(byteCount / 1000);
+  return kilobyteCount < 1000 ? `${kilobyteCount} KB` : `${(kilobyteCount / 1000).toFixed(1)} MB`;
+}
+
 /** 2 gives "2nd"; 1013 gives "1,013th". */
 export function formatOrdinal(value: number): string {
   const isTeen = Math.floor(value / 10) % 10 === 1;

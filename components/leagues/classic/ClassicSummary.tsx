@@ -42,6 +42,7 @@ export function ClassicSummary({ classic, onShowLive }: ClassicSummaryProps): Re
   const { ownRow, rows, isOwnRowListed } = table;
   const isFinal = scoreIndex.isConfirmed && table === liveTable;
   const isRankLive = isOwnRowListed && Boolean(ownRow?.score) && !isFinal;
+  const rankTone = isRankLive ? 'warning' : 'default';
   const gap = ownRow && calculateGapToBestRival(rows, ownRow);
   const chance = ownRow && chances?.byEntryId.get(ownRow.standing.entryId);
   const size = ownRow && ownRow.liveRank >= 1000 ? 'medium' : 'large';
@@ -58,11 +59,13 @@ export function ClassicSummary({ classic, onShowLive }: ClassicSummaryProps): Re
       <StatRow>
         <Stat
           size={size}
+          tone={rankTone}
           label={isRankLive ? 'Live rank' : 'Rank'}
           value={ownRow ? formatOrdinal(ownRow.liveRank) : '–'}
         />
         <Stat
           size={size}
+          tone={rankTone}
           label={gap !== null && gap > 0 ? 'Lead' : 'To leader'}
           value={gap === null ? '–' : formatSignedNumber(gap)}
         />

@@ -38,7 +38,7 @@ export const OwnershipRow = memo(function OwnershipRow({
   const details = [
     points !== null && formatCount(points, 'pt'),
     formatCount(ownerCount, 'team'),
-    captainCount > 0 && `${captainCount} (C)`,
+    captainCount > 0 && `${captainCount}\u00A0(C)`,
   ].filter(Boolean);
   const spokenDetails = [
     ownMultiplier > 1 && 'your captain',

@@ -15,8 +15,8 @@ import { formatCount, formatInteger } from '@/lib/format/numbers';
 import { PLAY_STATUS_LABELS } from '../describeTeam';
 
 const ROLES: Record<number, { badge: string; spoken: string } | undefined> = {
-  2: { badge: ' (C)', spoken: 'captain' },
-  3: { badge: ' (TC)', spoken: 'triple captain' },
+  2: { badge: 'Captain', spoken: 'captain' },
+  3: { badge: 'Triple', spoken: 'triple captain' },
 };
 
 interface PickCellProps {
@@ -34,6 +34,9 @@ function PickCell({ pick, ownerName, isMirrored = false }: PickCellProps): React
 
   const role = ROLES[pick.multiplier];
   const isRemaining = pick.status === 'playing' || pick.status === 'notStarted';
+  const note = [role?.badge, isRemaining && PLAY_STATUS_LABELS[pick.status]]
+    .filter(Boolean)
+    .join(' · ');
   const align = isMirrored ? 'right' : 'left';
   return (
     <Touchable
@@ -51,16 +54,16 @@ function PickCell({ pick, ownerName, isMirrored = false }: PickCellProps): React
     >
       <PlayerShirt player={player} size={SIZES.shirtSmall} />
       <View style={styles.name}>
-        <AppText variant="caption" numberOfLines={2} align={align}>
-          {player.name + (role?.badge ?? '')}
+        <AppText variant="caption" numberOfLines={1} align={align}>
+          {player.name}
         </AppText>
-        {isRemaining && (
+        {note !== '' && (
           <AppText
             variant="tiny"
             tone={pick.status === 'playing' ? 'primary' : 'muted'}
             align={align}
           >
-            {PLAY_STATUS_LABELS[pick.status]}
+            {note}
           </AppText>
         )}
       </View>
@@ -119,8 +122,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    gap: SPACING.xs + SPACING.xxs,
+    paddingHorizontal: SPACING.sm + SPACING.xxs,
     paddingVertical: SPACING.xs,
   },
   mirrored: { flexDirection: 'row-reverse' },

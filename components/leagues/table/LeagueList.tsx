@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FadeIn } from '@/components/ui/FadeIn';
 import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
 import { SPACING } from '@/constants/tokens';
 import type { DataStatus } from '@/hooks/useDataStatus';
@@ -15,16 +16,18 @@ export function LeagueList<Item>({
   ...listProps
 }: FlashListProps<Item> & { status: DataStatus }): ReactElement {
   return (
-    <FlashList
-      contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-      showsVerticalScrollIndicator={false}
-      refreshControl={
-        <ThemedRefreshControl refreshing={status.isRefreshing} onRefresh={status.refresh} />
-      }
-      {...listProps}
-    />
+    <FadeIn style={styles.list}>
+      <FlashList
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        showsVerticalScrollIndicator={false}
+        refreshControl={
+          <ThemedRefreshControl refreshing={status.isRefreshing} onRefresh={status.refresh} />
+        }
+        {...listProps}
+      />
+    </FadeIn>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: SPACING.lg } });

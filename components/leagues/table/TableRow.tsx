@@ -76,9 +76,11 @@ export const TableRow = memo(function TableRow(props: TableRowProps): ReactEleme
         <View style={styles.rank}>
           {isSelected === undefined || entryId === null ? (
             <>
-              <AppText variant={rank < 1000 ? 'number' : 'numberMicro'}>
-                {formatInteger(rank)}
-              </AppText>
+              <AnimatedNumber
+                key={entryId}
+                variant={rank < 1000 ? 'number' : 'numberMicro'}
+                value={formatInteger(rank)}
+              />
               <RankMovement
                 rankChange={props.rankChange}
                 isCountVisible={Math.abs(props.rankChange) < 1000}
@@ -90,7 +92,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps): ReactEleme
         </View>
         <View style={styles.team}>
           <View style={styles.name}>
-            <AppText variant="bodyStrong" numberOfLines={1} style={styles.nameText}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.nameText}>
               {props.teamName}
             </AppText>
             {chip !== null && <Tag label={CHIP_ABBREVIATIONS[chip]} />}

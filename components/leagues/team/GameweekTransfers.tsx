@@ -36,7 +36,7 @@ function TransferredPlayer({ playerId, direction, index }: TransferredPlayerProp
       onPress={() => openPlayerDetail(playerId)}
       style={styles.player}
     >
-      <PlayerShirt player={player} size={SIZES.shirtSmall} />
+      <PlayerShirt player={player} size={SIZES.shirt} />
       <View style={styles.name}>
         <AppText variant="captionStrong" numberOfLines={1}>
           {player.name}
@@ -76,7 +76,7 @@ export function GameweekTransfers({ result, index }: GameweekTransfersProps): Re
           {transfers.map(({ outId, inId }, transferIndex) => (
             <View key={transferIndex} style={styles.row}>
               <TransferredPlayer playerId={outId} direction="Out" index={index} />
-              <Icon name="arrow-right" size={SIZES.iconSmall} />
+              <Icon name="arrow-right" size={SIZES.iconSmall} tone="primary" />
               <TransferredPlayer playerId={inId} direction="In" index={index} />
             </View>
           ))}
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
   player: {

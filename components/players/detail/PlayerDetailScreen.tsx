@@ -55,7 +55,6 @@ function PlayerDetail({ player }: { player: Player }): ReactElement {
     <ScreenHeader
       overline={`${getClub(game, player.clubId).name} · ${POSITION_LABELS[player.position]}`}
       title={player.fullName}
-      titleLineCount={2}
       onBack={navigateBack}
       right={<PlayerShirt player={player} size={SIZES.shirtLarge} />}
     />

@@ -17,12 +17,11 @@ const SCRIPTED_GOAL = {
 
 async function turnOn(label: string) {
   const toggle = await screen.findByLabelText(label);
-  await act(async () => fireEvent(toggle, 'valueChange', true));
+  await act(async () => fireEvent.press(toggle));
 }
 
 function isSwitchOn(label: string) {
-  const { props } = screen.getByLabelText(label);
-  return props.value ?? props.on;
+  return screen.getByLabelText(label).props.accessibilityState.checked;
 }
 
 describe('settings', () => {
