@@ -44,7 +44,13 @@ function listCorrections(
   const transposedWords = listTranspositions(word).filter((candidate) => vocabulary.has(candidate));
   if (transposedWords.length > 0) return transposedWords;
 
-  const fuse = new Fuse([...vocabulary], { threshold, ignoreLocation: true, includeScore: true });
+  // Each letter that a candidate lacks costs an edit, which rules out most of them cheaply.
+  const letters = word.split('');
+  const candidates = [...vocabulary].filter(
+    (candidate) =>
+      letters.filter((letter) => !candidate.includes(letter)).length <= threshold * word.length,
+  );
+  const fuse = new Fuse(candidates, { threshold, ignoreLocation: true, includeScore: true });
   const results = fuse.search(word);
   return results.filter(({ score }) => score === results[0]?.score).map(({ item }) => item);
 }
