@@ -51,8 +51,8 @@ describe('columns', () => {
     expect(screen.queryByLabelText('Sort by Ownership %')).toBeNull();
 
     await pressByLabel('Choose columns');
-    fireEvent(screen.getByLabelText('Ownership %'), 'valueChange', true);
-    fireEvent(screen.getByLabelText('Goals'), 'valueChange', false);
+    fireEvent.press(screen.getByLabelText('Ownership %'));
+    fireEvent.press(screen.getByLabelText('Goals'));
     await app.restart('/stats');
 
     expect(await screen.findByLabelText('Sort by Ownership %')).toBeOnTheScreen();
@@ -63,7 +63,7 @@ describe('columns', () => {
     await renderPlayers({ columns: ['form'] });
 
     await pressByLabel('Choose columns');
-    fireEvent(screen.getByLabelText('Form'), 'valueChange', false);
+    fireEvent.press(screen.getByLabelText('Form'));
 
     expect(screen.getByLabelText('Sort by Form, descending')).toBeOnTheScreen();
   });
