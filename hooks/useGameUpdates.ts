@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
-import { refetchStaleQueries } from '@/lib/queries/refetching';
+import { refetchActiveQueries, refetchStaleQueries } from '@/lib/queries/refetching';
 import { updateTeam } from '@/lib/teams/teamActions';
 
 import { useActiveTeam, useGame } from './useGame';
@@ -16,6 +16,12 @@ export function useGameUpdates(): void {
   const { data: entry } = useEntryQuery(team.entryId);
   useStatusQuery();
   useGameweekFixturesQuery(useGame().currentGameweek?.id ?? null);
+
+  // Only a response corrects the clock, and a start with a fresh cache makes no other request.
+  useEffect(
+    () => refetchActiveQueries(runtime.queryClient, ([kind]) => kind === 'status'),
+    [runtime],
+  );
 
   useEffect(() => refetchStaleQueries(runtime.queryClient), [runtime, pathname]);
 

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { DAY_MS } from '@/constants/time';
 import { pressByLabel } from '@/dev/testing/press';
 import { renderApp } from '@/dev/testing/renderApp';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
@@ -165,6 +166,15 @@ test('editing is locked after the deadline', async () => {
   await screen.findByText('Deadline passed');
   expect(screen.getByLabelText('Save team')).toBeDisabled();
   expect(screen.getByLabelText('Bench Boost')).toBeDisabled();
+});
+
+test('a phone whose clock is past the deadline can edit after a restart with a fresh cache', async () => {
+  const app = await renderApp(getServer(), { path, clockErrorMs: 30 * DAY_MS });
+  await app.waitUntilIdle();
+
+  await app.restart(path);
+
+  await waitFor(() => expect(screen.getByLabelText('Save team')).toBeEnabled());
 });
 
 test('a squad that is not public yet asks for sign-in', async () => {
