@@ -95,8 +95,21 @@ export class Recording {
     );
   }
 
+  /** Each picks file repeats its history row and chip, so a full series replaces `history.json`. */
   readEntryHistory(entryId: number): EntryHistory {
-    return this.parseFile(`entry/${entryId}/history.json`, parseEntryHistory);
+    const filePath = `entry/${entryId}/history.json`;
+    const gameweeks = this.listPicksGameweeks(entryId);
+    const hasEveryGameweek = gameweeks.at(-1) === gameweeks.length;
+    if (this.filePaths.includes(filePath) || !hasEveryGameweek) {
+      return this.parseFile(filePath, parseEntryHistory);
+    }
+    const allPicks = gameweeks.map((gameweek) => this.readEntryPicks(entryId, gameweek));
+    return {
+      gameweeks: allPicks.map(({ summary }) => summary),
+      playedChips: allPicks.flatMap(({ activeChip: chip, gameweek }) =>
+        chip ? { chip, gameweek } : [],
+      ),
+    };
   }
 
   readTransfers(entryId: number): Transfer[] {

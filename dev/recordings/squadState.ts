@@ -3,26 +3,66 @@ import {
   derivePublicSquadState,
   getSquadGameweek,
   listLateJoinerPlayerIds,
+  type PublicRecords,
 } from '@/lib/domain/squad/publicSquadState';
 import type { SquadState } from '@/lib/domain/squad/squadState';
+import type { EntryPicks, Transfer } from '@/types/entry';
 
 import type { Recording } from './recording';
 
-/**
- * The entry's state after its newest picks file; null when it has none. A late joiner's first
- * prices come from the `element-summary` files that exist, otherwise from the start of the season.
- */
-export function readSquadState(recording: Recording, entryId: number): SquadState | null {
-  const gameweek = recording.listPicksGameweeks(entryId).at(-1);
+/** The squad before a free hit. Its gameweek reports the bank from before its transfers. */
+function revertFreeHit(freeHitPicks: EntryPicks, transfers: readonly Transfer[]): EntryPicks {
+  const getNetPurchaseCount = (playerId: number): number =>
+    transfers.filter(({ inId }) => inId === playerId).length -
+    transfers.filter(({ outId }) => outId === playerId).length;
+  const keptIds = freeHitPicks.picks
+    .map(({ playerId }) => playerId)
+    .filter((playerId) => getNetPurchaseCount(playerId) === 0);
+  const soldIds = transfers
+    .map(({ outId }) => outId)
+    .filter((playerId) => getNetPurchaseCount(playerId) < 0);
+  const playerIds = [...new Set([...keptIds, ...soldIds])];
+  if (playerIds.length !== freeHitPicks.picks.length) {
+    throw new Error(
+      `The transfers of entryId=${freeHitPicks.entryId} do not revert its free hit: expected ${freeHitPicks.picks.length} players, received ${playerIds.length}`,
+    );
+  }
+  return {
+    ...freeHitPicks,
+    officialSubstitutions: [],
+    picks: freeHitPicks.picks.map((pick, index) => ({ ...pick, playerId: playerIds[index]! })),
+  };
+}
+
+/** Omits the picks and transfers of deadlines that the recording's bootstrap has not reached. */
+function readPublicRecords(recording: Recording, entryId: number): PublicRecords | null {
+  const currentGameweekId = recording.readGame().currentGameweek?.id ?? 0;
+  const gameweeks = recording.listPicksGameweeks(entryId).filter((id) => id <= currentGameweekId);
+  const gameweek = gameweeks.at(-1);
   if (gameweek === undefined) return null;
 
   const latestPicks = recording.readEntryPicks(entryId, gameweek);
-  const records = {
-    latestPicks,
-    squadPicks: recording.readEntryPicks(entryId, getSquadGameweek(latestPicks)),
-    history: recording.readEntryHistory(entryId),
-    transfers: recording.readTransfers(entryId),
-  };
+  const history = recording.readEntryHistory(entryId);
+  const transfers = recording.readTransfers(entryId).filter((row) => row.gameweek <= gameweek);
+  const squadGameweek = getSquadGameweek(latestPicks);
+  // A recording of a single gameweek lacks the picks from before a free hit.
+  const squadPicks = gameweeks.includes(squadGameweek)
+    ? recording.readEntryPicks(entryId, squadGameweek)
+    : revertFreeHit(
+        latestPicks,
+        transfers.filter((row) => row.gameweek === gameweek),
+      );
+  return { latestPicks, squadPicks, history, transfers };
+}
+
+/**
+ * The entry's state for the next deadline; null when it has no picks yet. A late joiner's first
+ * prices come from the `element-summary` files that exist, otherwise from the start of the season.
+ */
+export function readSquadState(recording: Recording, entryId: number): SquadState | null {
+  const records = readPublicRecords(recording, entryId);
+  if (!records) return null;
+
   const matchesByPlayerId = new Map(
     listLateJoinerPlayerIds(records).map((playerId) => {
       const filePath = `element-summary/${playerId}.json`;

@@ -16,21 +16,13 @@ const MAIN_SET = '2026-27/mini-league-gw19-live';
 const PRICE_UPDATE_DELAY_MS = 10_000;
 const game = openRecordingSet(MAIN_SET).readGame();
 
-/** A picks file repeats the gameweek's history row and chip, and one set has no history files. */
 function readEntries(setName) {
   const recording = openRecordingSet(setName);
   return recording.listEntryIds().map((entryId) => {
     const allPicks = recording
       .listPicksGameweeks(entryId)
       .map((gameweek) => recording.readEntryPicks(entryId, gameweek));
-    const history = recording.filePaths.includes(`entry/${entryId}/history.json`)
-      ? recording.readEntryHistory(entryId)
-      : {
-          gameweeks: allPicks.map(({ summary }) => summary),
-          playedChips: allPicks.flatMap(({ activeChip: chip, gameweek }) =>
-            chip ? { chip, gameweek } : [],
-          ),
-        };
+    const history = recording.readEntryHistory(entryId);
     return { entryId, allPicks, history, transfers: recording.readTransfers(entryId) };
   });
 }

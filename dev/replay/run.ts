@@ -13,9 +13,9 @@ interface ReportModule {
 }
 
 async function printReport(): Promise<number> {
-  const [reportName, directory] = process.argv.slice(2);
+  const [reportName, directory, ...extraArguments] = process.argv.slice(2);
   const reportNames = listModuleNames(REPORT_DIRECTORY);
-  if (!reportName || !directory) {
+  if (!reportName || !directory || extraArguments.length > 0) {
     throw new Error(`Usage: npm run replay -- <${reportNames.join('|')}> <directory>`);
   }
   if (!reportNames.includes(reportName)) {
@@ -24,11 +24,12 @@ async function printReport(): Promise<number> {
 
   const moduleUrl = pathToFileURL(path.join(REPORT_DIRECTORY, `${reportName}.ts`));
   const { createReport }: ReportModule = await import(moduleUrl.href);
-  const rows = await createReport(openRecording(resolveArgumentPath(directory)));
-  if (rows.length === 0) {
-    throw new Error(`No input files for report "${reportName}" in ${directory}`);
-  }
-  console.log(rows.map((row) => JSON.stringify(row)).join('\n'));
+  const recording = openRecording(resolveArgumentPath(directory));
+  // Every report needs the bootstrap. Reading it first rejects a directory that is no recording.
+  recording.readGame();
+  const rows = await createReport(recording);
+  if (rows.length === 0) console.error(`Report "${reportName}" has no rows for ${directory}`);
+  else console.log(rows.map((row) => JSON.stringify(row)).join('\n'));
   return 0;
 }
 
