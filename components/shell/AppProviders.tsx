@@ -1,27 +1,23 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenShell } from '@/components/ui/ScreenShell';
+import { SheetProvider } from '@/components/ui/SheetLayers';
 import { FONT_SOURCES } from '@/constants/fonts';
-import { THEMES } from '@/constants/themes';
-import { useColorSchemeName } from '@/hooks/useColorSchemeName';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useStartup } from '@/hooks/useStartup';
-import { ThemeContext } from '@/hooks/useTheme';
 
+import { AppTheme } from './AppTheme';
 import { SaveFailureNotice } from './SaveFailureNotice';
 
 /** Keeps the splash screen up until fonts and stored data have loaded. */
 export function AppProviders({ children }: { children: ReactNode }): ReactElement | null {
   const { queryClient } = useRuntime();
   const { phase, retry } = useStartup();
-  const colorSchemeName = useColorSchemeName();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isLoading = phase === 'restoring' || !(areFontsLoaded || fontError);
 
@@ -33,10 +29,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
-        <ThemeContext value={THEMES[colorSchemeName]}>
-          <StatusBar style={colorSchemeName === 'dark' ? 'light' : 'dark'} />
+        <AppTheme>
           {phase === 'ready' ? (
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <SheetProvider>{children}</SheetProvider>
           ) : (
             <ScreenShell>
               <EmptyState
@@ -49,7 +44,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
             </ScreenShell>
           )}
           <SaveFailureNotice />
-        </ThemeContext>
+        </AppTheme>
       </QueryClientProvider>
     </GestureHandlerRootView>
   );

@@ -1,14 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
-
-/** A stack whose screens draw their own headers. */
+/** A stack whose screens draw their own headers. The keyboard closes when a screen loses focus. */
 export function AppStack({ children }: { children?: ReactNode }): ReactElement {
-  const { colors } = useTheme();
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenOptions={{ headerShown: false }}
+      screenListeners={{ blur: () => Keyboard.dismiss() }}
     >
       {children}
     </Stack>

@@ -1,19 +1,10 @@
 // These replace the library's background and handle, which screen readers announce as sliders.
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/hooks/useTheme';
-
-/** Hides the screen behind the sheet from VoiceOver. */
-export function SheetContainer({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View aria-modal style={useStyles().container}>
-      {children}
-    </View>
-  );
-}
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, useStyles().background]} />;
@@ -29,7 +20,6 @@ export function SheetHandle(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     marginHorizontal: -SIZES.border,
     backgroundColor: colors.surfaceRaised,

@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from 'expo-router/react-navigation';
 import {
   use,
   useCallback,
@@ -12,14 +13,16 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, SPACING } from '@/constants/tokens';
+import { useBackButton } from '@/hooks/useBackButton';
 import { ActiveTeamContext, GameContext } from '@/hooks/useGame';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-import { SheetBackground, SheetContainer, SheetHandle } from './SheetFrame';
+import { SheetBackground, SheetHandle } from './SheetFrame';
+import { SheetContainer } from './SheetLayers';
 
 const TALL_SNAP_POINTS = ['92%'];
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.medium };
@@ -45,6 +48,7 @@ export function SheetModal({
   const insets = useSafeAreaInsets();
   const game = use(GameContext);
   const activeTeam = use(ActiveTeamContext);
+  const navigation = use(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
@@ -67,7 +71,18 @@ export function SheetModal({
     }
   }
 
-  useAndroidBackButton(isDismissible ? requestClose : undefined);
+  function closeIfDismissible(): void {
+    if (isDismissible) requestClose();
+  }
+
+  useBackButton(() => {
+    closeIfDismissible();
+    return true;
+  });
+
+  // The sheet is drawn above every screen, so it would cover the one that a link or notification opens.
+  const handleBlur = useEffectEvent(closeIfDismissible);
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps): ReactElement => (
@@ -105,11 +120,7 @@ export function SheetModal({
       stackBehavior="push"
       topInset={insets.top + SPACING.sm}
     >
-      <View
-        role="dialog"
-        onAccessibilityEscape={isDismissible ? requestClose : undefined}
-        style={styles.dialog}
-      >
+      <View role="dialog" onAccessibilityEscape={closeIfDismissible} style={styles.dialog}>
         {/* The sheet renders in a portal at the root, above these providers. */}
         <GameContext value={game}>
           <ActiveTeamContext value={activeTeam}>{children}</ActiveTeamContext>
@@ -117,22 +128,6 @@ export function SheetModal({
       </View>
     </BottomSheetModal>
   );
-}
-
-/** Consumes the back button while mounted. It subscribes once, so the newest sheet has priority. */
-function useAndroidBackButton(onPress: (() => void) | undefined): void {
-  const handlePress = useEffectEvent((): boolean => {
-    onPress?.();
-    return true;
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
-    return () => subscription.remove();
-  }, []);
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

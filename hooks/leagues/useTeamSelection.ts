@@ -1,5 +1,7 @@
 import { useCallback, useState } from 'react';
 
+import { useCancelSelectionOnBack } from '@/hooks/useBackButton';
+
 export interface TeamSelection {
   isSelecting: boolean;
   selectedEntryId: number | null;
@@ -31,6 +33,7 @@ export function useTeamSelection(
     },
     [selection, onOpen, onCompare],
   );
+  useCancelSelectionOnBack(selection !== null, () => setSelection(null));
 
   return {
     isSelecting: selection !== null,

@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useCancelSelectionOnBack } from '@/hooks/useBackButton';
 import { useGame } from '@/hooks/useGame';
 import { listPlayers } from '@/lib/domain/lineup/lineup';
 import { swapPlayers } from '@/lib/domain/lineup/lineupEdits';
@@ -33,6 +34,7 @@ export function useSwapSelection(editor: LineupEditor | null): SwapSelection {
     game,
     editor?.lineup.playerIds.filter((id) => id === selectedId) ?? [],
   );
+  useCancelSelectionOnBack(selectedPlayer !== null, () => setSelectedId(null));
 
   function trySwap(firstId: number, secondId: number): boolean {
     const lineup = editor && swapPlayers(game, editor.lineup, firstId, secondId);

@@ -12,6 +12,7 @@ import { SPACING } from '@/constants/tokens';
 import { usePlayerFilter } from '@/hooks/stats/usePlayerFilter';
 import { usePlayerSort } from '@/hooks/stats/usePlayerSort';
 import { useWatchlist } from '@/hooks/stats/useWatchlist';
+import { useCancelSelectionOnBack } from '@/hooks/useBackButton';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useGame } from '@/hooks/useGame';
 import { useGameQuery, useSeasonFixturesQuery } from '@/hooks/useGameQueries';
@@ -34,6 +35,7 @@ export function PlayersView(): ReactElement {
   const { criteria, matchingPlayers, updateCriteria, resetCriteria } = usePlayerFilter(players);
   const [isWatchlistOnly, setIsWatchlistOnly] = useState(false);
   const [comparedIds, setComparedIds] = useState<number[] | null>(null);
+  useCancelSelectionOnBack(comparedIds !== null, () => setComparedIds(null));
 
   const listedPlayers = useMemo(
     () =>

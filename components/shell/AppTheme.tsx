@@ -1,0 +1,31 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+
+import { THEMES } from '@/constants/themes';
+import { useColorSchemeName } from '@/hooks/useColorSchemeName';
+import { ThemeContext } from '@/hooks/useTheme';
+
+/**
+ * Provides the chosen theme. It also colours the window and the navigators, which show at the edges
+ * of a screen during a transition.
+ */
+export function AppTheme({ children }: PropsWithChildren): ReactElement {
+  const theme = THEMES[useColorSchemeName()];
+  const isDark = theme.name === 'dark';
+  const { background } = theme.colors;
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+  }, [isDark, background]);
+
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+    </ThemeContext>
+  );
+}
