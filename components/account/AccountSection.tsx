@@ -29,7 +29,7 @@ export function AccountSection(): ReactElement {
           <ListRow
             icon="arrow-right-to-bracket"
             title="Sign in"
-            value={isExpired ? 'Session expired' : 'To save team and transfers'}
+            value={isExpired ? 'Session expired' : 'To save changes'}
             onPress={openSignIn}
           />
         )}

@@ -144,7 +144,7 @@ const useStyles = createThemedStyles(({ colors, plates }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xxs + SIZES.border,
+    gap: SPACING.xs,
     paddingHorizontal: SIZES.border,
   },
   namePlate: {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FadeIn } from '@/components/ui/FadeIn';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
@@ -85,7 +86,7 @@ export function PricesView(): ReactElement {
           ownership.
         </AppText>
       )}
-      <View style={styles.list}>
+      <FadeIn style={styles.list}>
         <FlashList
           data={listPriceItems(lists, expandedSection, new Set([...ownedIds, ...watchedIds]))}
           renderItem={renderItem}
@@ -107,7 +108,7 @@ export function PricesView(): ReactElement {
             />
           }
         />
-      </View>
+      </FadeIn>
     </>
   );
 }

@@ -55,6 +55,7 @@ export function ClubCountStat({ step }: { step: StepEvaluation }): ReactElement 
               key={club.id}
               title={club.name}
               subtitle={playerNames.join(', ')}
+              accessibilityLabel={`${club.name}, ${playerCount}: ${playerNames.join(', ')}`}
               leading={<Shirt clubShortName={club.shortName} size={SIZES.shirt} />}
               trailing={
                 <AppText variant="number" tone={getTone(playerCount)}>

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/tokens';
+import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
 import { useGame } from '@/hooks/useGame';
 import type { ClubSchedule } from '@/lib/domain/fixtures/clubSchedule';
 import { getClub } from '@/lib/domain/game/gameIndex';
@@ -20,6 +21,8 @@ import { CLUB_LIMIT_LABEL } from './describePlan';
 import type { PickerFigure } from './pickerSorts';
 import { PlayerSummary } from './PlayerSummary';
 import { describeUpcomingFixtures } from './upcomingFixtures';
+
+const FIGURE_WIDTH = 40;
 
 interface PickerRowProps {
   player: Player;
@@ -40,6 +43,7 @@ export function PickerRow({
   onPick,
 }: PickerRowProps): ReactElement {
   const game = useGame();
+  const fontScale = useDenseFontScale();
   const club = getClub(game, player.clubId);
   const price = formatPrice(player.priceTenths);
   const accessibilityLabel = [
@@ -84,7 +88,12 @@ export function PickerRow({
             style={styles.fixtures}
           />
         )}
-        <AppText variant="number" tone={figure.tone} align="right" style={styles.figure}>
+        <AppText
+          variant="number"
+          tone={figure.tone}
+          align="right"
+          style={{ minWidth: FIGURE_WIDTH * fontScale }}
+        >
           {figure.text}
         </AppText>
       </Touchable>
@@ -104,5 +113,4 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   fixtures: { width: '44%' },
-  figure: { minWidth: SIZES.touchTarget - SPACING.xs },
 });

@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SPACING } from '@/constants/tokens';
 import type { Planner } from '@/hooks/transfers/usePlanner';
 import { useGame } from '@/hooks/useGame';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { evaluatePlan, type StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
 import { calculatePlanPoints, calculateStepPoints } from '@/lib/domain/plans/planOutlook';
 import { findMoveProblem } from '@/lib/domain/plans/planProblems';
@@ -31,11 +32,13 @@ interface PointsStripProps {
 /** The gameweek's expected points, and the plan's against making no move. */
 function PointsStrip({ planner, step, projections }: PointsStripProps): ReactElement {
   const game = useGame();
+  const isNarrow = useIsNarrowScreen();
   const { state, evaluations } = planner;
   const stepPoints = calculateStepPoints(game, projections, step);
   const planPoints = calculatePlanPoints(game, projections, evaluations);
   const gain = planPoints - calculatePlanPoints(game, projections, evaluatePlan(game, state, []));
-  const gainText = gain === 0 ? '' : ` (${formatSignedNumber(gain, 1)} vs no moves)`;
+  const gainText =
+    gain === 0 ? '' : ` (${formatSignedNumber(gain, 1)}${isNarrow ? '' : ' vs no moves'})`;
   return (
     <NoticeBar
       variant="strip"
@@ -49,7 +52,7 @@ function describeEmptyStep({ freeTransferCount }: StepEvaluation, isLocked: bool
   if (isLocked) return 'No moves were planned for this gameweek.';
   return freeTransferCount === null
     ? 'Transfers are free this gameweek. Remove players below to start.'
-    : 'No moves yet. Remove a player below to plan one.';
+    : 'Remove a player below to plan a move.';
 }
 
 export function PlannedMoves({

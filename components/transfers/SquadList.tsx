@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { FadeIn } from '@/components/ui/FadeIn';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useGame } from '@/hooks/useGame';
@@ -36,24 +37,26 @@ export function SquadList({ step, schedule, isLocked, onRemove }: SquadListProps
           schedule && describeFixtureCounts(countBlanksAndDoubles(game, schedule, step))
         }
       />
-      {POSITIONS.map((position) => (
-        <RowGroup key={position}>
-          {players
-            .filter((player) => player.position === position)
-            .map((player) => (
-              <SquadRow
-                key={player.id}
-                player={player}
-                sellPriceTenths={sellPrices.get(player.id) ?? player.priceTenths}
-                schedule={schedule}
-                gameweekIds={gameweekIds}
-                isNew={!hasPlayer(step.openingState, player.id)}
-                isRemoved={step.vacantIds.includes(player.id)}
-                isLocked={isLocked}
-                onRemove={() => onRemove(player.id)}
-              />
-            ))}
-        </RowGroup>
+      {POSITIONS.map((position, index) => (
+        <FadeIn key={position} index={index}>
+          <RowGroup>
+            {players
+              .filter((player) => player.position === position)
+              .map((player) => (
+                <SquadRow
+                  key={player.id}
+                  player={player}
+                  sellPriceTenths={sellPrices.get(player.id) ?? player.priceTenths}
+                  schedule={schedule}
+                  gameweekIds={gameweekIds}
+                  isNew={!hasPlayer(step.openingState, player.id)}
+                  isRemoved={step.vacantIds.includes(player.id)}
+                  isLocked={isLocked}
+                  onRemove={() => onRemove(player.id)}
+                />
+              ))}
+          </RowGroup>
+        </FadeIn>
       ))}
     </>
   );
