@@ -3,11 +3,12 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import appConfig from '@/app.json';
 import { WIDGET_NAME } from '@/widgets/widgetStyle';
 
 import { REPOSITORY_ROOT, runCommand, runExpo } from './runCommand';
 
-const COPIED_PATHS = ['app.json', 'package.json', 'assets'];
+const COPIED_PATHS = ['app.json', 'package.json', 'assets', 'plugins'];
 const ANDROID_SOURCES = 'android/app/src/main';
 const ANDROID_MANIFEST = `${ANDROID_SOURCES}/AndroidManifest.xml`;
 const APP_GROUP_PATTERN = /application-groups<\/key>\s*<array>\s*<string>group\.app\.armband</;
@@ -49,18 +50,15 @@ const EXPECTED_CONTENTS: [description: string, filePath: string, pattern: RegExp
     /updatePeriodMillis="1800000"/,
   ],
   ['Android backup is off', ANDROID_MANIFEST, /android:allowBackup="false"/],
+  ['left-to-right layout', ANDROID_MANIFEST, /android:supportsRtl="false"/],
+  ['iOS privacy manifest covers the app group', 'ios/Armband/PrivacyInfo.xcprivacy', /1C8F\.1/],
   ['deep link scheme', ANDROID_MANIFEST, /android:scheme="armband"/],
 ];
 
 /** The app's own manifest. Gradle later merges in those of the libraries. */
 const EXPECTED_ANDROID_PERMISSIONS = {
   requested: ['android.permission.INTERNET', 'android.permission.VIBRATE'],
-  removed: [
-    'android.permission.READ_EXTERNAL_STORAGE',
-    'android.permission.SYSTEM_ALERT_WINDOW',
-    'android.permission.WRITE_EXTERNAL_STORAGE',
-    'com.google.android.c2dm.permission.RECEIVE',
-  ],
+  removed: [...appConfig.expo.android.blockedPermissions].sort(),
 };
 
 function listAndroidPermissions(manifest: string): typeof EXPECTED_ANDROID_PERMISSIONS {
@@ -91,6 +89,9 @@ function checkProjects(projectDirectory: string): void {
   console.log('ok: Android permissions');
   assert.deepEqual(readText('ios/Armband/Info.plist').match(/\w+UsageDescription/g) ?? [], []);
   console.log('ok: no iOS usage descriptions');
+  assert.doesNotMatch(readText('ios/Armband/Armband.entitlements'), /aps-environment/);
+  assert.doesNotMatch(readText('ios/Armband/Info.plist'), /LiveActivities/);
+  console.log('ok: no push or Live Activities capability');
 }
 
 /** Generates both native projects in a temporary directory, without a platform SDK. */
