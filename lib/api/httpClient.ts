@@ -64,6 +64,8 @@ export function createHttpClient({ baseUrl, headers, clock }: HttpClientOptions)
     timeout: REQUEST_TIMEOUT_MS,
     responseType: 'text',
     validateStatus: null,
+    // React Native's default is true, and Android shares its cookie store with the sign-in WebView.
+    withCredentials: false,
     // The service sends max-age=300, so the platform's HTTP cache would answer four polls in five.
     headers: { Accept: 'application/json', 'Cache-Control': 'no-cache', ...headers },
   });
@@ -78,7 +80,7 @@ export function createHttpClient({ baseUrl, headers, clock }: HttpClientOptions)
         headers: request.headers,
         data: request.body,
         signal: controller.signal,
-        // XMLHttpRequest ignores maxContentLength.
+        // XMLHttpRequest ignores maxContentLength. Android reports no `loaded` count for text.
         onDownloadProgress: ({ loaded }) => {
           if (loaded > MAX_RESPONSE_BYTES) controller.abort();
         },
