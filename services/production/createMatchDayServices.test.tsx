@@ -10,6 +10,7 @@ jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -64,6 +65,43 @@ test('a reminder is scheduled under its id, on the channel of its kind', async (
     identifier: 'a',
     content: { title: 'Title', body: 'Body', sound: true, data: { path: '/pick-team' } },
     trigger: { type: 'date', date: 5000, channelId: 'deadline' },
+  });
+});
+
+describe('a reminder from an earlier process', () => {
+  const FUTURE_MS = Date.UTC(2100, 0);
+  const CONTENT = { title: 'Title', body: 'Body', data: { path: '/pick-team' } };
+
+  async function listRemindersTwice(trigger: object) {
+    library.getAllScheduledNotificationsAsync.mockResolvedValue([
+      { identifier: 'a', content: CONTENT, trigger },
+    ]);
+    const scheduler = createNotificationScheduler();
+    await scheduler.listReminderIds();
+    await scheduler.listReminderIds();
+  }
+
+  test('gets its Android alarm back, once', async () => {
+    await listRemindersTwice({ type: 'date', value: FUTURE_MS, channelId: 'deadline' });
+
+    expect(library.scheduleNotificationAsync.mock.calls).toEqual([
+      [
+        {
+          identifier: 'a',
+          content: { ...CONTENT, sound: true },
+          trigger: { type: 'date', date: FUTURE_MS, channelId: 'deadline' },
+        },
+      ],
+    ]);
+  });
+
+  test.each([
+    ['its time has passed', { type: 'date', value: 5000, channelId: 'deadline' }],
+    ['iOS holds it', { type: 'timeInterval', seconds: 3600 }],
+  ])('is not scheduled again when %s', async (_, trigger) => {
+    await listRemindersTwice(trigger);
+
+    expect(library.scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 });
 

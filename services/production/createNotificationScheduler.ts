@@ -16,6 +16,8 @@ import {
 import type { NotificationScheduler } from '@/services/matchDayServices';
 import type { PushMessage } from '@/types/notification';
 
+import { restoreAlarms } from './restoreAlarms';
+
 async function scheduleMessage(
   { id, title, body, path }: PushMessage,
   trigger: NotificationTriggerInput,
@@ -51,6 +53,7 @@ export function createNotificationScheduler(): NotificationScheduler {
       shouldSetBadge: false,
     }),
   });
+  let areAlarmsRestored = false;
 
   return {
     getPermission: async () => {
@@ -60,8 +63,11 @@ export function createNotificationScheduler(): NotificationScheduler {
     },
     openSystemSettings: openSettings,
     presentMessage: (message) => scheduleMessage(message, { channelId: message.kind }),
-    listReminderIds: async () =>
-      (await getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+    listReminderIds: async () => {
+      if (!areAlarmsRestored) await restoreAlarms();
+      areAlarmsRestored = true;
+      return (await getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
+    },
     scheduleReminder: (reminder) =>
       scheduleMessage(reminder, {
         type: SchedulableTriggerInputTypes.DATE,
