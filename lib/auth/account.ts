@@ -111,6 +111,8 @@ export function createAccount(runtime: CoreRuntime): Account {
       return client.send(request, checkBeforeSend);
     },
     restore: async () => {
+      // The system can mount the screens again in the same process, even during a token refresh.
+      if (client) return;
       const stored = await sessionStorage.read().catch(ignoreSecureStorageError);
       // An unreadable keychain can be temporary, so this start is a follower's and deletes nothing.
       if (stored === undefined) return;

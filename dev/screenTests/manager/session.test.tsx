@@ -53,6 +53,15 @@ test.each([401, 403] as const)('concurrent %is cause one refresh', async (status
   expect(getServer().findRequests('as/token')).toHaveLength(1);
 });
 
+test('mounting the screens again during a refresh does not reuse the refresh token', async () => {
+  const { account, loadTeam } = await startSession();
+  advanceTestClock(24 * HOUR_MS);
+
+  await Promise.all([loadTeam(), account.restore().then(loadTeam)]);
+
+  expect(getServer().findRequests('as/token')).toHaveLength(1);
+});
+
 test('an access token past its lifetime is refreshed before use', async () => {
   const { loadTeam } = await startSession();
   advanceTestClock(HOUR_MS);
