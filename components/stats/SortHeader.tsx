@@ -36,7 +36,12 @@ export function SortHeader({
       onPress={onPress}
       style={[styles.header, style]}
     >
-      <AppText variant={direction ? 'microStrong' : 'micro'} tone={tone} numberOfLines={1}>
+      <AppText
+        variant={direction ? 'microStrong' : 'micro'}
+        tone={tone}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {direction && (
@@ -58,4 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.xxs,
   },
+  label: { flexShrink: 1 },
 });

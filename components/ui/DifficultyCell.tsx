@@ -79,6 +79,7 @@ export function DifficultyCell({
               color={colors?.text}
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={!isSingle && styles.stackedLabel}
             >
               {label}
             </AppText>
@@ -100,4 +101,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   blank: { borderWidth: SIZES.border, borderStyle: 'dashed', borderColor: colors.outlineStrong },
   fixture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   stacked: { flexDirection: 'row', gap: SPACING.xxs },
+  stackedLabel: { flexShrink: 1 },
 }));

@@ -38,7 +38,7 @@ export function FilterChip({
     >
       <View style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}>
         {icon !== undefined && <Icon name={icon} size={SIZES.iconSmall} tone={tone} />}
-        <AppText variant="label" tone={tone} numberOfLines={1}>
+        <AppText variant="label" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
         {hasMenu && <Icon name="caret-down" size={SIZES.iconSmall} tone={tone} />}
@@ -61,6 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   disabled: { opacity: OPACITIES.dimmed },
 }));

@@ -31,7 +31,7 @@ export function LabeledSlider({
       </AppText>
       <Slider
         tapToSeek
-        aria-valuetext={label}
+        accessibilityValue={{ text: label }}
         step={step}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outlineStrong}

@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { SPACING } from '@/constants/tokens';
 import { useTheme } from '@/hooks/useTheme';
+import { formatInteger } from '@/lib/format/numbers';
 
 import { AppText } from './AppText';
 
@@ -19,7 +20,7 @@ export function describeRankChange(rankChange: number): string {
   if (rankChange === 0) {
     return 'No change';
   }
-  return `${rankChange > 0 ? 'Up' : 'Down'} ${Math.abs(rankChange).toLocaleString('en-GB')}`;
+  return `${rankChange > 0 ? 'Up' : 'Down'} ${formatInteger(Math.abs(rankChange))}`;
 }
 
 export function RankMovement({
@@ -47,7 +48,7 @@ export function RankMovement({
           </Svg>
           {isCountVisible && (
             <AppText variant="micro" color={color}>
-              {Math.abs(rankChange).toLocaleString('en-GB')}
+              {formatInteger(Math.abs(rankChange))}
             </AppText>
           )}
         </>

@@ -20,7 +20,7 @@ export function Tag({ label, tone = 'positive', icon }: TagProps): ReactElement 
   return (
     <View style={[styles.tag, { backgroundColor: background }]}>
       {icon !== undefined && <Icon name={icon} size={TYPOGRAPHY.tiny.fontSize - 1} color={text} />}
-      <AppText variant="tinyStrong" color={text} numberOfLines={1}>
+      <AppText variant="tinyStrong" color={text} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -36,4 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxs,
     borderRadius: RADII.pill,
   },
+  label: { flexShrink: 1 },
 });

@@ -37,7 +37,7 @@ export function TextButton({
       style={[styles.button, style]}
     >
       {icon !== undefined && <Icon name={icon} size={SIZES.iconSmall} tone={textTone} />}
-      <AppText variant={variant} tone={textTone}>
+      <AppText variant={variant} tone={textTone} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
   },
+  label: { flexShrink: 1 },
 });

@@ -19,9 +19,11 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
       </AppText>
       <InputBox accessibilityLabel={label} hasError={Boolean(error)} {...inputProps} />
       {error ? (
-        <AppText variant="caption" tone="error" role="alert" aria-live="polite">
-          {error}
-        </AppText>
+        <View aria-live="polite">
+          <AppText variant="caption" tone="error" role="alert">
+            {error}
+          </AppText>
+        </View>
       ) : null}
     </View>
   );
