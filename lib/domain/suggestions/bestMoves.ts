@@ -9,6 +9,7 @@ import {
   type CandidatePool,
   type CandidateSquad,
 } from './candidates';
+import { omitDominatedCandidates } from './dominance';
 import {
   createVacancyModel,
   NO_POINTS,
@@ -34,6 +35,13 @@ export interface ScoredSquad extends CandidateSquad {
   points: number;
 }
 
+interface SquadSummary {
+  bankTenths: number;
+  /** By club id. */
+  clubCounts: readonly number[];
+  isOverClubLimit: boolean;
+}
+
 interface Vacancies {
   sales: readonly Candidate[];
   model: VacancyModel;
@@ -54,15 +62,24 @@ function hasClubCapacity({ clubCounts }: Vacancies, clubId: number, playerCount:
   return (clubCounts[clubId] ?? 0) + playerCount <= MAX_PLAYERS_PER_CLUB;
 }
 
+function summarizeSquad({ players, bankTenths }: CandidateSquad): SquadSummary {
+  const clubCounts = countByClubId(players);
+  return { bankTenths, clubCounts, isOverClubLimit: exceedsClubLimit(clubCounts) };
+}
+
 /** Null when the remaining players exceed the club limit, which no transfer may leave. */
 function createVacancies(
-  squad: CandidateSquad,
+  squad: SquadSummary,
   sales: readonly Candidate[],
   model: VacancyModel,
 ): Vacancies | null {
-  const clubCounts = countByClubId(squad.players.filter((player) => !sales.includes(player)));
-  if (exceedsClubLimit(clubCounts)) return null;
-  const budgetTenths = sales.reduce((sum, { priceTenths }) => sum + priceTenths, squad.bankTenths);
+  const clubCounts = squad.clubCounts.slice();
+  let budgetTenths = squad.bankTenths;
+  for (const { clubId, priceTenths } of sales) {
+    clubCounts[clubId] = (clubCounts[clubId] ?? 0) - 1;
+    budgetTenths += priceTenths;
+  }
+  if (squad.isOverClubLimit && exceedsClubLimit(clubCounts)) return null;
   return { sales, model, budgetTenths, clubCounts };
 }
 
@@ -102,11 +119,12 @@ export function findBestSingleMoves(
   getAdjustment: (player: Candidate) => number = () => 0,
 ): ScoredSquad[] {
   const rankedSquad = rankSquad(search.squad.players, search.gameweeks);
+  const summary = summarizeSquad(search.squad);
   const pool = getUnownedPool(search);
   let results: ScoredSquad[] = [];
 
   for (const sale of listSellablePlayers(search)) {
-    const vacancies = createVacancies(search.squad, [sale], createVacancyModel(rankedSquad, sale));
+    const vacancies = createVacancies(summary, [sale], createVacancyModel(rankedSquad, sale));
     if (!vacancies) continue;
     const saleAdjustment = getAdjustment(sale);
     let pointsToBeat = getPointsToBeat(search, results);
@@ -191,14 +209,19 @@ function findBestPurchasePair(
 /** The best squads that two moves reach, best first and at most one per pair of sales. */
 export function* findBestDoubleMoves(search: MoveSearch): Task<ScoredSquad[]> {
   const rankedSquad = rankSquad(search.squad.players, search.gameweeks);
-  const pool = getUnownedPool(search);
+  const summary = summarizeSquad(search.squad);
+  const pool = omitDominatedCandidates(
+    getUnownedPool(search),
+    search.gameweeks,
+    summary.clubCounts,
+  );
   const sellablePlayers = listSellablePlayers(search);
   let results: ScoredSquad[] = [];
 
   for (const [index, firstSale] of sellablePlayers.entries()) {
     for (const secondSale of sellablePlayers.slice(0, index)) {
       const model = createVacancyModel(rankedSquad, firstSale, secondSale);
-      const vacancies = createVacancies(search.squad, [firstSale, secondSale], model);
+      const vacancies = createVacancies(summary, [firstSale, secondSale], model);
       if (!vacancies) continue;
       const best = findBestPurchasePair(
         vacancies,
