@@ -25,7 +25,7 @@ export function useDataStatus(results: readonly UseQueryResult<unknown>[]): Data
   const queryClient = useQueryClient();
   const gameResult = useGameQuery();
   const isOnline = useIsOnline();
-  const [isRefreshRequested, setIsRefreshRequested] = useState(false);
+  const [refreshPhase, setRefreshPhase] = useState<'idle' | 'starting' | 'fetching'>('idle');
 
   const enabledResults = results.filter(({ isEnabled }) => isEnabled);
   const screenResults = enabledResults.length > 0 ? enabledResults : [gameResult];
@@ -35,19 +35,21 @@ export function useDataStatus(results: readonly UseQueryResult<unknown>[]): Data
   const isAttempting = screenResults.some(
     ({ isFetching, failureCount }) => isFetching && failureCount === 0,
   );
-  if (isRefreshRequested && !isAttempting) setIsRefreshRequested(false);
+  if (refreshPhase === 'fetching' && !isAttempting) setRefreshPhase('idle');
 
   async function refreshData(): Promise<void> {
+    // A RefreshControl retracts its spinner unless `refreshing` is true in the very next render.
+    setRefreshPhase('starting');
     await restartFailedQueries(queryClient);
     for (const result of screenResults) void result.refetch({ cancelRefetch: false });
     refetchStaleQueries(queryClient);
-    setIsRefreshRequested(true);
+    setRefreshPhase('fetching');
   }
 
   return {
     problem: isOnline ? (failure ? getConnectionProblem(failure) : null) : 'offline',
     updatedAtMs: screenResults[0]?.dataUpdatedAt || null,
-    isRefreshing: isRefreshRequested,
+    isRefreshing: refreshPhase !== 'idle',
     refresh: () => void refreshData(),
   };
 }

@@ -80,6 +80,8 @@ export function Pitch<Item extends PitchItem>({
         return (
           <View
             key={id}
+            // Otherwise raising the card would reparent its native view in the middle of a drag.
+            collapsable={false}
             style={[
               styles.positioned,
               id === raisedId && styles.raised,
