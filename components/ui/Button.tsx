@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -33,6 +34,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isTextEnlarged = useDenseFontScale() > 1;
   const appearance = isDisabled ? 'disabled' : variant;
   const textColor = {
     primary: colors.onPrimary,
@@ -52,7 +54,7 @@ export function Button({
       {isLoading && <ActivityIndicator color={textColor} />}
       {!isLoading && icon !== undefined && <Icon name={icon} color={textColor} />}
       <AppText
-        variant={isCompact ? 'buttonCompact' : 'button'}
+        variant={isCompact || isTextEnlarged ? 'buttonCompact' : 'button'}
         color={textColor}
         align="center"
         style={styles.label}

@@ -52,7 +52,7 @@ export function ListRow({
       )}
       {leading}
       <View style={styles.titles}>
-        <AppText tone={isDestructive ? 'error' : 'default'} numberOfLines={2}>
+        <AppText tone={isDestructive ? 'error' : 'default'} numberOfLines={3}>
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -66,7 +66,7 @@ export function ListRow({
           variant="caption"
           tone="muted"
           align="right"
-          numberOfLines={2}
+          numberOfLines={1}
           style={styles.value}
         >
           {value}
@@ -142,8 +142,8 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: OPACITIES.dimmed },
   icon: { width: SIZES.iconLarge, alignItems: 'center' },
-  titles: { flex: 1, minWidth: '25%' },
-  value: { flexShrink: 1, maxWidth: '62%' },
+  titles: { flex: 1 },
+  value: { maxWidth: '48%' },
   // The whole row is the touch target.
   switch: { pointerEvents: 'none' },
 });

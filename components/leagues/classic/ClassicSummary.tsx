@@ -45,7 +45,9 @@ export function ClassicSummary({ classic, onShowLive }: ClassicSummaryProps): Re
   const rankTone = isRankLive ? 'warning' : 'default';
   const gap = ownRow && calculateGapToBestRival(rows, ownRow);
   const chance = ownRow && chances?.byEntryId.get(ownRow.standing.entryId);
-  const size = ownRow && ownRow.liveRank >= 1000 ? 'medium' : 'large';
+  const isRankLong = (ownRow?.liveRank ?? 0) >= 1000;
+  const size = isRankLong ? 'medium' : 'large';
+  const formatRank = isRankLong ? formatInteger : formatOrdinal;
 
   return (
     <Card
@@ -61,7 +63,7 @@ export function ClassicSummary({ classic, onShowLive }: ClassicSummaryProps): Re
           size={size}
           tone={rankTone}
           label={isRankLive ? 'Live rank' : 'Rank'}
-          value={ownRow ? formatOrdinal(ownRow.liveRank) : '–'}
+          value={ownRow ? formatRank(ownRow.liveRank) : '–'}
         />
         <Stat
           size={size}
@@ -72,7 +74,7 @@ export function ClassicSummary({ classic, onShowLive }: ClassicSummaryProps): Re
         {isFinal || onShowLive ? (
           <Stat
             size={size}
-            label="Gameweek"
+            label={isRankLong ? 'GW' : 'Gameweek'}
             value={
               ownRow
                 ? formatInteger(ownRow.score?.projectedPoints ?? ownRow.standing.gameweekPoints)

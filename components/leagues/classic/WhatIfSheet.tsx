@@ -123,8 +123,8 @@ export function WhatIfSheet({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  name: { flexGrow: 1 },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
   button: { flex: 1 },
 });

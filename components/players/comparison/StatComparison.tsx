@@ -5,12 +5,15 @@ import { formatStatValue, STAT_DESCRIPTIONS } from '@/components/players/statDes
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { findBestValue, getStatValue, type StatId } from '@/lib/domain/players/playerStats';
 import type { Player } from '@/types/player';
 import type { Projections } from '@/types/projection';
 
 import { ComparisonRow } from './ComparisonRow';
+
+const MAX_FULL_SIZE_PLAYER_COUNT = 3;
 
 interface StatComparisonProps {
   statIds: readonly StatId[];
@@ -34,6 +37,7 @@ function StatComparisonRow({
   projections,
 }: Omit<StatComparisonProps, 'statIds'> & { statId: StatId }): ReactElement {
   const styles = useStyles();
+  const isCrowded = useIsNarrowScreen() && players.length > MAX_FULL_SIZE_PLAYER_COUNT;
   const { name, isEstimate } = STAT_DESCRIPTIONS[statId];
   const values = players.map((player) => getStatValue(statId, player, projections));
   const bestValue = findBestValue(
@@ -56,7 +60,7 @@ function StatComparisonRow({
         <View key={player.id} style={styles.column}>
           <View style={[styles.cell, isBest && (isEstimate ? styles.bestEstimate : styles.best)]}>
             <AppText
-              variant="numberSmall"
+              variant={isCrowded ? 'numberMicro' : 'numberSmall'}
               tone={isEstimate ? 'warning' : isBest ? 'primary' : 'default'}
               numberOfLines={1}
             >
