@@ -13,8 +13,8 @@ import { PARAMETERS, type ModelParameters } from '@/lib/domain/projections/param
 import { calculatePlayerRates } from '@/lib/domain/projections/playerRates';
 import { collectRecentMinutes } from '@/lib/domain/projections/recentMinutes';
 import { calculateSelections } from '@/lib/domain/projections/selection';
-import { sumBy } from '@/lib/domain/projections/statistics';
 import { LONG_APPEARANCE_MINUTES } from '@/lib/domain/scoring/pointsTable';
+import { sumBy } from '@/lib/domain/sums';
 import type { PointsSource } from '@/types/projection';
 
 import { minimizeLoss } from './minimize';

@@ -1,5 +1,5 @@
-import { sumPoints } from '@/lib/domain/feed/feedLines';
 import { updateFeed } from '@/lib/domain/feed/updateFeed';
+import { sumPoints } from '@/lib/domain/sums';
 
 import { openRecordingSet } from './recordingSets';
 

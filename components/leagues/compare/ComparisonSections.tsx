@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { compareTeams, listPicksToPlay, sumPoints } from '@/lib/domain/leagues/teamComparison';
+import { compareTeams, listPicksToPlay } from '@/lib/domain/leagues/teamComparison';
+import { sumPoints } from '@/lib/domain/sums';
 import { formatInteger } from '@/lib/format/numbers';
 import type { GameweekScore } from '@/types/score';
 

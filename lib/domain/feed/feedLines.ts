@@ -1,3 +1,4 @@
+import { sumPoints } from '@/lib/domain/sums';
 import type { FeedChange, FeedLine } from '@/types/feed';
 import type { PointsKind } from '@/types/live';
 import type { PlayerScore, ScoreIndex } from '@/types/score';
@@ -12,10 +13,6 @@ const INCIDENT_KINDS: readonly PointsKind[] = [
   'yellowCards',
   'redCards',
 ];
-
-export function sumPoints(rows: readonly { points: number }[]): number {
-  return rows.reduce((sum, { points }) => sum + points, 0);
-}
 
 export function getLineKey({ playerId, fixtureId, kind }: FeedLine | FeedChange): string {
   return `${playerId}:${fixtureId}:${kind}`;

@@ -9,9 +9,9 @@ import {
   type LineTuple,
 } from '@/dev/testing/feedRecords';
 import { createGame, createPicks } from '@/dev/testing/records';
+import { sumPoints } from '@/lib/domain/sums';
 
 import { describeFeedEvent } from './describeFeedEvent';
-import { sumPoints } from './feedLines';
 import { updateFeed, type FeedObservation } from './updateFeed';
 
 const game = createGame();

@@ -1,7 +1,8 @@
 import { createLeagueIndex, createScore } from '@/dev/testing/leagueRecords';
 import { createPicks } from '@/dev/testing/records';
+import { sumPoints } from '@/lib/domain/sums';
 
-import { compareTeams, listPicksToPlay, sumPoints, type ComparedPick } from './teamComparison';
+import { compareTeams, listPicksToPlay, type ComparedPick } from './teamComparison';
 
 const defaultScore = createScore(createPicks());
 

@@ -53,7 +53,3 @@ export function compareTeams(first: GameweekScore, second: GameweekScore): TeamC
 export function listPicksToPlay(score: GameweekScore): ComparedPick[] {
   return listCountingPicks(score).filter(({ status }) => status === 'notStarted');
 }
-
-export function sumPoints(picks: readonly ComparedPick[]): number {
-  return picks.reduce((sum, { points }) => sum + points, 0);
-}

@@ -1,4 +1,5 @@
 import { compareKickoffs } from '@/lib/domain/fixtures/clubSchedule';
+import { sumPoints } from '@/lib/domain/sums';
 import type { Fixture } from '@/types/fixture';
 import type { PointsLine } from '@/types/live';
 import type { ScoreIndex } from '@/types/score';
@@ -24,7 +25,7 @@ export function listFixtureBreakdowns(index: ScoreIndex, playerId: number): Fixt
         ({ fixtureId, kind }) => fixtureId === fixture.id && kind !== 'bonus',
       );
       const bonus = index.bonusByFixtureId.get(fixture.id)?.get(playerId) ?? 0;
-      const totalPoints = lines.reduce((sum, { points }) => sum + points, bonus);
+      const totalPoints = sumPoints(lines) + bonus;
       return { fixture, lines, bonus, totalPoints };
     });
 }

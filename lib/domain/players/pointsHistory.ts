@@ -1,3 +1,4 @@
+import { sumPoints } from '@/lib/domain/sums';
 import type { PlayerMatch } from '@/types/live';
 import type { ScoreIndex } from '@/types/score';
 
@@ -41,5 +42,5 @@ export function buildPointsHistory(
 export function calculateAveragePoints(history: readonly GameweekPoints[]): number | null {
   const playedRows = history.filter(({ minutes }) => minutes > 0);
   if (playedRows.length === 0) return null;
-  return playedRows.reduce((sum, { points }) => sum + points, 0) / playedRows.length;
+  return sumPoints(playedRows) / playedRows.length;
 }

@@ -1,5 +1,6 @@
 import { MATCH_MINUTES } from '@/lib/domain/scoring/pointsTable';
 import { STARTER_COUNT } from '@/lib/domain/squad/formation';
+import { sumBy } from '@/lib/domain/sums';
 import type { Fixture } from '@/types/fixture';
 import type { Player } from '@/types/player';
 import type { ClubRating } from '@/types/projection';
@@ -7,7 +8,7 @@ import type { ClubRating } from '@/types/projection';
 import { groupPlayers } from './depthChart';
 import type { ModelParameters } from './parameters';
 import { calculateLogPriceRatio } from './playerRates';
-import { shrinkMean, sumBy } from './statistics';
+import { shrinkMean } from './statistics';
 
 /** The mean log price ratio of an average club's 11 most expensive players. */
 const TYPICAL_PRICE_LEVEL = 0.1;

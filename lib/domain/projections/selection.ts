@@ -1,5 +1,6 @@
 import { DAY_MS } from '@/constants/time';
 import { LONG_APPEARANCE_MINUTES, MATCH_MINUTES } from '@/lib/domain/scoring/pointsTable';
+import { sumBy } from '@/lib/domain/sums';
 import type { Fixture } from '@/types/fixture';
 import type { Game } from '@/types/game';
 import type { Player } from '@/types/player';
@@ -9,7 +10,7 @@ import { getFlagDeadlineMs, getFlagProbability } from './availability';
 import { estimatePreseasonShare, groupPlayers } from './depthChart';
 import type { ModelParameters } from './parameters';
 import { calculateLogOwnership, calculateLogPriceRatio } from './playerRates';
-import { calculateLogistic, shrinkMean, sumBy } from './statistics';
+import { calculateLogistic, shrinkMean } from './statistics';
 
 const TYPICAL_LONG_MINUTES = 85;
 const LONG_MINUTES_PRIOR_MATCHES = 2;

@@ -1,7 +1,3 @@
-export function sumBy<Row>(rows: readonly Row[], getValue: (row: Row) => number): number {
-  return rows.reduce((sum, row) => sum + getValue(row), 0);
-}
-
 export function calculateLogistic(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
 }
