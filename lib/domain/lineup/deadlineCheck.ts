@@ -6,7 +6,7 @@ import type { ChipName, GameIndex } from '@/types/game';
 import type { Player } from '@/types/player';
 
 import type { EditedTeam } from './editedTeam';
-import { listPlayers, listStarterIds } from './lineup';
+import { listPlayers, listScoringIds } from './lineup';
 
 /** An unused chip is reported this many gameweeks before its window ends, so that all four can be played. */
 const CHIP_WARNING_GAMEWEEK_COUNT = 4;
@@ -22,7 +22,7 @@ function listPlayerWarnings(
   { lineup, chip }: EditedTeam,
   schedule: ClubSchedule | undefined,
 ): DeadlineWarning[] {
-  const scoringIds = chip === 'bboost' ? lineup.playerIds : listStarterIds(lineup);
+  const scoringIds = listScoringIds(lineup, chip);
   return listPlayers(game, scoringIds)
     .flatMap((player) => {
       const isBlank = schedule && listClubFixtures(schedule, player.clubId, gameweek).length === 0;

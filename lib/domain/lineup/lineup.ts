@@ -1,11 +1,12 @@
 import {
   countPositions,
+  getPositionIndex,
   MIN_STARTER_COUNTS,
   SQUAD_SIZE,
   STARTER_COUNT,
 } from '@/lib/domain/squad/formation';
 import type { SquadMember } from '@/lib/domain/squad/squadState';
-import type { GameIndex } from '@/types/game';
+import type { ChipName, GameIndex } from '@/types/game';
 import type { Lineup } from '@/types/lineup';
 import { POSITIONS, type Player, type Position } from '@/types/player';
 
@@ -25,16 +26,19 @@ export function listBenchIds({ playerIds }: Lineup): number[] {
   return playerIds.slice(STARTER_COUNT);
 }
 
+/** The players whose points count when `chip` is played. */
+export function listScoringIds(lineup: Lineup, chip: ChipName | null): number[] {
+  return chip === 'bboost' ? lineup.playerIds : listStarterIds(lineup);
+}
+
 export function isStarter(lineup: Lineup, playerId: number): boolean {
   return listStarterIds(lineup).includes(playerId);
 }
 
 /** Orders the starters by position, as the service expects. The order within a position stays. */
 export function sortStarters(game: GameIndex, lineup: Lineup): Lineup {
-  const getRowIndex = (playerId: number): number =>
-    POSITIONS.findIndex((position) => position === game.playersById.get(playerId)?.position);
   const starterIds = listStarterIds(lineup).sort(
-    (first, second) => getRowIndex(first) - getRowIndex(second),
+    (first, second) => getPositionIndex(game, first) - getPositionIndex(game, second),
   );
   return { ...lineup, playerIds: [...starterIds, ...listBenchIds(lineup)] };
 }

@@ -1,8 +1,9 @@
 import { selectBestLineup } from '@/lib/domain/projections/bestLineup';
+import { getCaptainBonusMultiplier } from '@/lib/domain/projections/squadPoints';
 import type { ChipName, GameIndex } from '@/types/game';
 import type { Lineup } from '@/types/lineup';
 
-import { isStarter, listBenchIds, listPlayers, listStarterIds } from './lineup';
+import { isStarter, listBenchIds, listPlayers, listScoringIds } from './lineup';
 
 export interface LineupAdvice {
   lineup: Lineup;
@@ -21,8 +22,8 @@ function calculateLineupPoints(
   chip: ChipName | null,
   getPoints: GetPoints,
 ): number {
-  const scoringIds = chip === 'bboost' ? lineup.playerIds : listStarterIds(lineup);
-  const captainPoints = getPoints(lineup.captainId) * (chip === '3xc' ? 2 : 1);
+  const scoringIds = listScoringIds(lineup, chip);
+  const captainPoints = getPoints(lineup.captainId) * getCaptainBonusMultiplier(chip);
   return scoringIds.reduce((sum, playerId) => sum + getPoints(playerId), captainPoints);
 }
 

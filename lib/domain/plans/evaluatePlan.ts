@@ -1,5 +1,6 @@
 import {
   findChipRestriction,
+  listAvailableChips,
   type ChipHistory,
   type ChipRestriction,
 } from '@/lib/domain/squad/chips';
@@ -10,7 +11,7 @@ import {
   rollOverFreeTransfers,
 } from '@/lib/domain/squad/freeTransfers';
 import type { Squad, SquadState } from '@/lib/domain/squad/squadState';
-import { CHIP_NAMES, type ChipName, type GameIndex } from '@/types/game';
+import type { ChipName, GameIndex } from '@/types/game';
 import type { PlanStep } from '@/types/plan';
 
 import { evaluateMoves, type MoveEvaluation } from './evaluateMoves';
@@ -113,9 +114,7 @@ function getFollowingState(game: GameIndex, step: StepEvaluation): SquadState {
     }),
     madeTransferCount: 0,
     activeChip: null,
-    availableChips: CHIP_NAMES.filter(
-      (name) => findChipRestriction(game, chipHistory, name, gameweek) === null,
-    ),
+    availableChips: listAvailableChips(game, chipHistory, gameweek),
     openingSquad: squad,
   };
 }

@@ -1,5 +1,5 @@
 import { MAX_PLAYERS_PER_CLUB } from '@/lib/domain/squad/clubLimit';
-import { MAX_TRANSFER_COUNT } from '@/lib/domain/squad/freeTransfers';
+import { exceedsTransferCap } from '@/lib/domain/squad/freeTransfers';
 import type { ChipName, GameIndex } from '@/types/game';
 import type { Player } from '@/types/player';
 
@@ -36,8 +36,8 @@ export function findStepProblem(step: StepEvaluation): StepProblem | null {
   if (plannedChip && chipError) return { kind: 'chip', chip: plannedChip, error: chipError };
   if (vacantIds.length > 0) return { kind: 'vacancies', vacancyCount: vacantIds.length };
 
-  const isCapped = step.freeTransferCount !== null;
-  if (isCapped && step.openingState.madeTransferCount + transferCount > MAX_TRANSFER_COUNT)
+  const gameweekTransferCount = step.openingState.madeTransferCount + transferCount;
+  if (exceedsTransferCap(step.freeTransferCount, gameweekTransferCount))
     return { kind: 'transferCap' };
   return null;
 }

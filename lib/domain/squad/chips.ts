@@ -1,5 +1,5 @@
 import type { EntryHistory } from '@/types/entry';
-import type { ChipName, Game } from '@/types/game';
+import { CHIP_NAMES, type ChipName, type Game } from '@/types/game';
 
 export type TransferChip = Extract<ChipName, 'wildcard' | 'freehit'>;
 
@@ -46,4 +46,8 @@ export function findChipRestriction(
   if (chip === 'freehit' && findPlayedChip(playedChips, gameweek - 1) === 'freehit')
     return 'consecutiveFreeHit';
   return null;
+}
+
+export function listAvailableChips(game: Game, history: ChipHistory, gameweek: number): ChipName[] {
+  return CHIP_NAMES.filter((chip) => findChipRestriction(game, history, chip, gameweek) === null);
 }

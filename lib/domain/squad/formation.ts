@@ -1,3 +1,4 @@
+import type { GameIndex } from '@/types/game';
 import { POSITIONS, type Position } from '@/types/player';
 
 export const SQUAD_SIZE = 15;
@@ -25,4 +26,9 @@ export function isValidFormation(starterPositions: readonly Position[]): boolean
         counts[position] <= MAX_STARTER_COUNTS[position],
     )
   );
+}
+
+/** The order of a lineup's starters: 0 for GK to 3 for FWD, and -1 for an unknown `playerId`. */
+export function getPositionIndex(game: GameIndex, playerId: number): number {
+  return POSITIONS.findIndex((position) => position === game.playersById.get(playerId)?.position);
 }

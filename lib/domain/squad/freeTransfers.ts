@@ -35,6 +35,14 @@ export function calculateTransferPointsCost(
   return POINTS_PER_EXTRA_TRANSFER * Math.max(0, transferCount - remainingFreeTransferCount);
 }
 
+/** @param remainingFreeTransferCount Null means unlimited, to which the cap does not apply. */
+export function exceedsTransferCap(
+  remainingFreeTransferCount: number | null,
+  gameweekTransferCount: number,
+): boolean {
+  return remainingFreeTransferCount !== null && gameweekTransferCount > MAX_TRANSFER_COUNT;
+}
+
 /** The following gameweek's count. A wildcard or free hit keeps the count and adds nothing. */
 export function rollOverFreeTransfers(usage: TransferUsage): number {
   if (usage.freeTransferCount === null) return 1;

@@ -1,10 +1,9 @@
 import type { EntryHistory, EntryPicks, Pick, Transfer } from '@/types/entry';
-import { CHIP_NAMES, type GameIndex } from '@/types/game';
+import type { GameIndex } from '@/types/game';
 import type { PlayerMatch } from '@/types/live';
-import { POSITIONS } from '@/types/player';
 
-import { findChipRestriction } from './chips';
-import { STARTER_COUNT } from './formation';
+import { listAvailableChips } from './chips';
+import { getPositionIndex, STARTER_COUNT } from './formation';
 import { deriveFreeTransferCount } from './freeTransfers';
 import {
   calculateSellPrice,
@@ -52,11 +51,12 @@ function restoreDeadlineLineup(
     (pick) => picks.find(({ playerId }) => playerId === partnerIds.get(pick.playerId)) ?? pick,
   );
 
-  const getPositionIndex = ({ playerId }: Pick): number =>
-    POSITIONS.findIndex((position) => position === game.playersById.get(playerId)?.position);
   const starters = lineup
     .slice(0, STARTER_COUNT)
-    .sort((first, second) => getPositionIndex(first) - getPositionIndex(second));
+    .sort(
+      (first, second) =>
+        getPositionIndex(game, first.playerId) - getPositionIndex(game, second.playerId),
+    );
   return [...starters, ...lineup.slice(STARTER_COUNT)];
 }
 
@@ -114,9 +114,7 @@ export function derivePublicSquadState(
     freeTransferCount: deriveFreeTransferCount(history),
     madeTransferCount: 0,
     activeChip: null,
-    availableChips: CHIP_NAMES.filter(
-      (chip) => findChipRestriction(game, chipHistory, chip, gameweek) === null,
-    ),
+    availableChips: listAvailableChips(game, chipHistory, gameweek),
     openingSquad: squad,
   };
 }

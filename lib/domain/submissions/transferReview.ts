@@ -2,7 +2,7 @@ import { countPlayersByClub, MAX_PLAYERS_PER_CLUB } from '@/lib/domain/squad/clu
 import {
   calculateTransferPointsCost,
   countRemainingFreeTransfers,
-  MAX_TRANSFER_COUNT,
+  exceedsTransferCap,
 } from '@/lib/domain/squad/freeTransfers';
 import type { ChipName, GameIndex } from '@/types/game';
 import type { MyTeam } from '@/types/myTeam';
@@ -99,7 +99,10 @@ function findMoveError(
     : { kind: 'notSelectable', playerId: inId };
 }
 
-function findChipError({ activeChip, chips }: MyTeam, chip: ChipName | null): TransferError | null {
+function findTransferChipError(
+  { activeChip, chips }: MyTeam,
+  chip: ChipName | null,
+): TransferError | null {
   if (chip === null) return null;
   if (activeChip !== null) return { kind: 'otherChipActive', chip: activeChip };
   const isAvailable = chips.some((row) => row.chip === chip && row.status === 'available');
@@ -111,12 +114,13 @@ function findTransferError(
   myTeam: MyTeam,
   { moves, chip, bankTenths }: TransferQuote,
 ): TransferError | null {
-  if (moves.length === 0) return chip === null ? { kind: 'empty' } : findChipError(myTeam, chip);
+  if (moves.length === 0)
+    return chip === null ? { kind: 'empty' } : findTransferChipError(myTeam, chip);
 
   const ownedIds = myTeam.picks.map(({ playerId }) => playerId);
   const error =
     moves.map((move) => findMoveError(game, ownedIds, move)).find(Boolean) ??
-    findChipError(myTeam, chip);
+    findTransferChipError(myTeam, chip);
   if (error) return error;
   if (bankTenths < 0) return { kind: 'overBudget', shortfallTenths: -bankTenths };
 
@@ -125,8 +129,8 @@ function findTransferError(
   if (largestClub && largestClub.playerCount > MAX_PLAYERS_PER_CLUB)
     return { kind: 'clubLimit', clubId: largestClub.clubId };
 
-  const isCapped = countFreeTransfers(myTeam, chip) !== null;
-  return isCapped && myTeam.madeTransferCount + moves.length > MAX_TRANSFER_COUNT
+  const gameweekTransferCount = myTeam.madeTransferCount + moves.length;
+  return exceedsTransferCap(countFreeTransfers(myTeam, chip), gameweekTransferCount)
     ? { kind: 'overCap' }
     : null;
 }
