@@ -1,5 +1,5 @@
 import type { PitchCardProps } from '@/components/pitch/PitchCard';
-import { isFixtureLive } from '@/lib/domain/game/fixtureState';
+import { compareKickoffs, isFixtureLive } from '@/lib/domain/game/fixtureState';
 import { getClub } from '@/lib/domain/game/gameIndex';
 import { getDisplayedPoints } from '@/lib/domain/scoring/gameweekScore';
 import { STARTER_COUNT } from '@/lib/domain/squad/formation';
@@ -38,7 +38,7 @@ function describeNextFixture(
   const [fixture] = score.fixtureIds
     .flatMap((id) => index.fixturesById.get(id) ?? [])
     .filter(({ hasEnded }) => !hasEnded)
-    .sort((first, second) => (first.kickoffMs ?? Infinity) - (second.kickoffMs ?? Infinity));
+    .sort(compareKickoffs);
   if (!fixture || isFixtureLive(fixture))
     return { detail: 'Not on', spoken: 'not on the pitch yet' };
 

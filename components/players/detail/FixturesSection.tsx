@@ -9,6 +9,7 @@ import { useUpcomingGameweekIds } from '@/hooks/stats/useUpcomingGameweekIds';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useSeasonFixturesQuery } from '@/hooks/useGameQueries';
 import { selectGameweeksOfFixtures } from '@/lib/domain/fixtures/clubSchedule';
+import { involvesClub } from '@/lib/domain/game/fixtureState';
 
 import { NextFixtures } from './NextFixtures';
 
@@ -22,8 +23,8 @@ export function FixturesSection({ clubId }: { clubId: number }): ReactElement | 
   const upcomingIds = useUpcomingGameweekIds();
   if (upcomingIds.length === 0) return null;
 
-  const clubFixtures = (fixturesResult.data ?? []).filter(
-    ({ homeClubId, awayClubId }) => homeClubId === clubId || awayClubId === clubId,
+  const clubFixtures = (fixturesResult.data ?? []).filter((fixture) =>
+    involvesClub(fixture, clubId),
   );
   return (
     <>

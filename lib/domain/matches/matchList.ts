@@ -1,4 +1,4 @@
-import { isFixtureLive } from '@/lib/domain/game/fixtureState';
+import { compareKickoffs, isFixtureLive } from '@/lib/domain/game/fixtureState';
 import type { DetailedFixture, Fixture } from '@/types/fixture';
 import type { ScoredPick, ScoreIndex } from '@/types/score';
 
@@ -16,8 +16,7 @@ export function listMatches(index: ScoreIndex, picks: readonly ScoredPick[]): De
   return [...index.fixturesById.values()].sort(
     (first, second) =>
       getStageOrder(first) - getStageOrder(second) ||
-      (first.kickoffMs ?? Number.MAX_SAFE_INTEGER) -
-        (second.kickoffMs ?? Number.MAX_SAFE_INTEGER) ||
+      compareKickoffs(first, second) ||
       listFixturePicks(picks, second.id).length - listFixturePicks(picks, first.id).length ||
       first.id - second.id,
   );

@@ -1,4 +1,4 @@
-import { compareKickoffs } from '@/lib/domain/fixtures/clubSchedule';
+import { compareKickoffs } from '@/lib/domain/game/fixtureState';
 import { sumPoints } from '@/lib/domain/sums';
 import type { Fixture } from '@/types/fixture';
 import type { PointsLine } from '@/types/live';

@@ -1,4 +1,4 @@
-import { isFixtureLive } from '@/lib/domain/game/fixtureState';
+import { involvesClub, isFixtureLive } from '@/lib/domain/game/fixtureState';
 import type { DetailedFixture } from '@/types/fixture';
 import type { LiveGameweek, LiveStat } from '@/types/live';
 import type { Player } from '@/types/player';
@@ -29,10 +29,7 @@ function createEmptyStat(player: Player, fixtures: readonly DetailedFixture[]): 
     hasPlayed: false,
     startCount: 0,
     fixtureIds: fixtures
-      .filter(
-        ({ homeClubId, awayClubId }) =>
-          homeClubId === player.clubId || awayClubId === player.clubId,
-      )
+      .filter((fixture) => involvesClub(fixture, player.clubId))
       .map(({ id }) => id),
     lines: [],
   };
