@@ -12,6 +12,7 @@ import type { DataStatus } from '@/hooks/useDataStatus';
 import { useGame } from '@/hooks/useGame';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { findGameweek } from '@/lib/domain/game/gameweeks';
+import { isScoreFinal } from '@/lib/domain/scoring/gameweekScore';
 import { CHIP_LABELS, ESTIMATE_NOTICE } from '@/lib/format/labels';
 import { formatInteger } from '@/lib/format/numbers';
 import type { GameweekScore } from '@/types/score';
@@ -47,8 +48,7 @@ export function ScoreSummary({
   const averagePoints = findGameweek(useGame(), score.gameweek)?.averagePoints ?? 0;
   const isNarrow = useIsNarrowScreen();
   const { livePoints, projectedPoints, activeChip, transferPointsCost } = score;
-  // After confirmation the picks can still be the deadline lineup for a while.
-  const isFinal = isConfirmed && projectedPoints === livePoints;
+  const isFinal = isScoreFinal(score, isConfirmed);
 
   return (
     <Card

@@ -13,6 +13,7 @@ import {
   selectOwnership,
   type OwnershipFilter,
 } from '@/lib/domain/leagues/ownership';
+import { getProjectedPoints } from '@/lib/domain/scoring/gameweekScore';
 import { formatCount } from '@/lib/format/numbers';
 
 import { OwnershipRow } from './OwnershipRow';
@@ -87,7 +88,7 @@ export function OwnershipView({ classic, ownEntryId }: OwnershipViewProps): Reac
           <OwnershipRow
             {...item}
             player={player}
-            points={score?.hasPlayed ? score.points + score.unpublishedBonus : null}
+            points={score?.hasPlayed ? getProjectedPoints(score) : null}
             isFirst={rowIndex === 0}
             isLast={rowIndex === rows.length - 1}
           />

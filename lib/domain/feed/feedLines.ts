@@ -1,3 +1,4 @@
+import { getProjectedPoints } from '@/lib/domain/scoring/gameweekScore';
 import { sumPoints } from '@/lib/domain/sums';
 import type { FeedChange, FeedLine } from '@/types/feed';
 import type { PointsKind } from '@/types/live';
@@ -28,7 +29,7 @@ export function listFeedLines(score: PlayerScore, index: ScoreIndex): FeedLine[]
     const bonus = index.bonusByFixtureId.get(fixtureId)?.get(playerId);
     if (bonus) lines.push({ playerId, fixtureId, kind: 'bonus', value: bonus, points: bonus });
   }
-  const remainder = score.points + score.unpublishedBonus - sumPoints(lines);
+  const remainder = getProjectedPoints(score) - sumPoints(lines);
   if (remainder !== 0) {
     lines.push({ playerId, fixtureId: null, kind: 'other', value: remainder, points: remainder });
   }

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@/constants/time';
+import { getProjectedPoints } from '@/lib/domain/scoring/gameweekScore';
 import type { Feed, FeedChange, FeedEvent } from '@/types/feed';
 import type { GameweekScore, ScoredPick, ScoreIndex } from '@/types/score';
 
@@ -51,7 +52,7 @@ function compareMultiplier(
     value: multiplier,
     previousValue: previousMultiplier,
     multiplier,
-    points: (multiplier - previousMultiplier) * (playerScore.points + playerScore.unpublishedBonus),
+    points: (multiplier - previousMultiplier) * getProjectedPoints(playerScore),
     replacedPlayerId: null,
   };
   if (substitution && previousMultiplier === 0) {

@@ -1,3 +1,4 @@
+import { getProjectedPoints } from '@/lib/domain/scoring/gameweekScore';
 import type { GameweekScore, PlayStatus } from '@/types/score';
 
 export interface ComparedPick {
@@ -22,7 +23,7 @@ function listCountingPicks({ picks }: GameweekScore): ComparedPick[] {
     .map(({ score, multiplier }) => ({
       playerId: score.playerId,
       multiplier,
-      points: multiplier * (score.points + score.unpublishedBonus),
+      points: multiplier * getProjectedPoints(score),
       status: score.status,
       hasPlayed: score.hasPlayed,
     }))

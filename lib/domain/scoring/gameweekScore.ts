@@ -9,6 +9,11 @@ import type {
 
 import { predictSubstitutions } from './substitutions';
 
+/** The player's points, with the bonus that the service has still to publish. */
+export function getProjectedPoints({ points, unpublishedBonus }: PlayerScore): number {
+  return points + unpublishedBonus;
+}
+
 /** True once the service has applied substitutions or promoted the vice-captain. */
 function isRewritten({ officialSubstitutions, picks }: EntryPicks): boolean {
   return (
@@ -86,7 +91,7 @@ export function calculateGameweekScore(
   };
   for (const { pick, score, multiplier } of picks) {
     result.livePoints += pick.multiplier * score.points;
-    result.projectedPoints += multiplier * (score.points + score.unpublishedBonus);
+    result.projectedPoints += multiplier * getProjectedPoints(score);
     if (multiplier > 1 && !hasEndedWithoutMinutes(score)) result.effectiveCaptainId = pick.playerId;
     if (multiplier > 0 && score.status === 'playing') result.playingCount += 1;
     if (multiplier > 0 && score.status === 'notStarted') result.toPlayCount += 1;
@@ -111,4 +116,12 @@ export function arePicksFinal(entryPicks: EntryPicks, index: ScoreIndex): boolea
 /** The points on a player's card. A player whose points do not count shows them unmultiplied. */
 export function getDisplayedPoints({ score, multiplier }: ScoredPick): number {
   return score.points * Math.max(multiplier, 1);
+}
+
+/** After confirmation the picks can still be the deadline lineup, whose total is not final. */
+export function isScoreFinal(
+  { livePoints, projectedPoints }: GameweekScore,
+  isConfirmed: boolean,
+): boolean {
+  return isConfirmed && livePoints === projectedPoints;
 }

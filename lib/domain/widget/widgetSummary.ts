@@ -2,7 +2,7 @@ import { isFixtureLive } from '@/lib/domain/game/fixtureState';
 import { listUpcomingGameweeks } from '@/lib/domain/game/gameweeks';
 import { formatMatchMinute, formatMatchScore } from '@/lib/domain/matches/formatMatch';
 import { listMatches } from '@/lib/domain/matches/matchList';
-import { getDisplayedPoints } from '@/lib/domain/scoring/gameweekScore';
+import { getDisplayedPoints, isScoreFinal } from '@/lib/domain/scoring/gameweekScore';
 import { formatInteger } from '@/lib/format/numbers';
 import { formatDayAndTime } from '@/lib/format/times';
 import type { GameIndex, Gameweek } from '@/types/game';
@@ -111,8 +111,7 @@ function describeContent({
 
   const [nextGameweek] = listUpcomingGameweeks(game, nowMs);
   if (score && index) {
-    // After confirmation the picks can still be the deadline lineup for a while.
-    const isFinal = isConfirmed && score.livePoints === score.projectedPoints;
+    const isFinal = isScoreFinal(score, isConfirmed);
     if (!isFinal || !nextGameweek) return describeScore(score, index, game, isFinal);
     return {
       ...describeDeadline(nextGameweek, nowMs),
