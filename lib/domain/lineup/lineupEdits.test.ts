@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { isValidFormation } from '@/dev/testing/formationRules';
 import { createMarket } from '@/dev/testing/plans';
-import { isValidFormation } from '@/lib/domain/squad/formation';
 
 import { findLineupError, listBenchIds, listPlayers, listStarterIds } from './lineup';
 import {

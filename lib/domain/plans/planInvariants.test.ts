@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
+import { SQUAD_POSITION_COUNTS } from '@/dev/testing/formationRules';
 import { createSquadState, createTransferPlan } from '@/dev/testing/plans';
 import { createGame, createPlayer, createSquadPlayers } from '@/dev/testing/records';
 import { createFollowedTeam } from '@/dev/testing/storedData';
 import { isClubFull } from '@/lib/domain/squad/clubLimit';
-import { countPositions, SQUAD_POSITION_COUNTS } from '@/lib/domain/squad/formation';
+import { countPositions } from '@/lib/domain/squad/formation';
 import { hasPlayer } from '@/lib/domain/squad/squadState';
 import { CHIP_NAMES } from '@/types/game';
 import { POSITIONS } from '@/types/player';

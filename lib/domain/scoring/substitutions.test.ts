@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { isValidFormation } from '@/dev/testing/formationRules';
 import { createSquadPlayers } from '@/dev/testing/records';
-import { isValidFormation } from '@/lib/domain/squad/formation';
 
 import { predictSubstitutions } from './substitutions';
 
