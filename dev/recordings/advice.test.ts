@@ -1,7 +1,7 @@
 import { HELD_OUT_GAMEWEEKS, listPredictions, measureAccuracy } from '@/dev/backtest/backtest';
+import { runToCompletion } from '@/dev/testing/runToCompletion';
 import { calculateProjections } from '@/lib/domain/projections/projections';
 import { getTopProbability, simulateChances } from '@/lib/domain/simulation/chances';
-import { runToCompletion } from '@/lib/tasks/runToCompletion';
 
 import { readProjectionInputs } from './projectionInputs';
 import { openRecordingSet, resolveRecordingsPath } from './recordingSets';

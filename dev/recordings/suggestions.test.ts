@@ -1,6 +1,6 @@
+import { runToCompletion } from '@/dev/testing/runToCompletion';
 import { findStepProblem } from '@/lib/domain/plans/planProblems';
 import { suggestPlans } from '@/lib/domain/suggestions/suggestPlans';
-import { runToCompletion } from '@/lib/tasks/runToCompletion';
 
 import { openRecordingSet } from './recordingSets';
 import { readSuggestionRequest } from './suggestionRequest';

@@ -1,7 +1,7 @@
 import type { Recording } from '@/dev/recordings/recording';
 import { readSuggestionRequest } from '@/dev/recordings/suggestionRequest';
+import { runToCompletion } from '@/dev/testing/runToCompletion';
 import { suggestPlans } from '@/lib/domain/suggestions/suggestPlans';
-import { runToCompletion } from '@/lib/tasks/runToCompletion';
 import type { Move } from '@/types/plan';
 
 interface SuggestionRow {

@@ -1,7 +1,7 @@
 import { createPicks } from '@/dev/testing/records';
+import { runToCompletion } from '@/dev/testing/runToCompletion';
 import { createLastMatch } from '@/dev/testing/simulationRecords';
 import { PARAMETERS } from '@/lib/domain/projections/parameters';
-import { runToCompletion } from '@/lib/tasks/runToCompletion';
 
 import { getTopProbability, simulateChances } from './chances';
 

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
+import { runToCompletion } from '@/dev/testing/runToCompletion';
 import {
   createSuggestionRequest,
   playersArbitrary,
   searchExhaustively,
 } from '@/dev/testing/suggestionRecords';
-import { runToCompletion } from '@/lib/tasks/runToCompletion';
 
 import { findBestDoubleMoves, findBestSingleMoves } from './bestMoves';
 import { createPlanSearch } from './planSearch';

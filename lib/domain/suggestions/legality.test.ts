@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { runToCompletion } from '@/dev/testing/runToCompletion';
 import { createSuggestionRequest, playersArbitrary } from '@/dev/testing/suggestionRecords';
 import { findStepProblem } from '@/lib/domain/plans/planProblems';
-import { runToCompletion } from '@/lib/tasks/runToCompletion';
 
 import { suggestPlans } from './suggestPlans';
 

@@ -1,5 +1,5 @@
+import { runToCompletion } from '@/dev/testing/runToCompletion';
 import { createSuggestionRequest } from '@/dev/testing/suggestionRecords';
-import { runToCompletion } from '@/lib/tasks/runToCompletion';
 
 import { suggestPlans } from './suggestPlans';
 

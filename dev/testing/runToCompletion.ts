@@ -1,4 +1,4 @@
-import type { Task } from './runInSlices';
+import type { Task } from '@/lib/tasks/runInSlices';
 
 /** Runs `task` without pausing. For scripts and tests: in the app it would block the UI. */
 export function runToCompletion<Result>(task: Task<Result>): Result {
