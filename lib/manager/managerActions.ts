@@ -14,17 +14,20 @@ import type { ActionResult } from './actionResult';
 import { runManagerAction } from './runManagerAction';
 import { sendSubmission, type ActionContext } from './sendSubmission';
 
-/** The `my-team/` response also corrects the clock, so check the deadline after this. */
-async function loadCurrentState(
+/** The current game and team; null when the deadline of `gameweek` has passed. */
+async function loadOpenState(
   { runtime, team }: ActionContext,
   gameweek: number,
   loadGame: 'fetchFresh' | 'fetchIfStale',
-): Promise<{ game: GameIndex; myTeam: MyTeam }> {
+): Promise<{ game: GameIndex; myTeam: MyTeam } | null> {
   const [game, myTeam] = await Promise.all([
     runtime.serverData[loadGame](runtime.queries.getGameQuery()),
     reloadMyTeam(runtime, team, gameweek),
   ]);
-  return { game: getGameIndex(game), myTeam };
+  const gameIndex = getGameIndex(game);
+  // Checked last, because the `my-team/` response corrects the clock.
+  const isOpen = isOpenForChanges(gameIndex, gameweek, runtime.clock.getNowMs());
+  return isOpen ? { game: gameIndex, myTeam } : null;
 }
 
 /** @param lineup A valid lineup, as the screen shows it. */
@@ -35,9 +38,9 @@ export function saveLineup(
   chipChoice: ChipChoice,
 ): Promise<ActionResult | null> {
   return runManagerAction(context, { kind: 'lineup', gameweek }, async () => {
-    const { game, myTeam } = await loadCurrentState(context, gameweek, 'fetchIfStale');
-    if (!isOpenForChanges(game, gameweek, context.runtime.clock.getNowMs()))
-      return { kind: 'deadlinePassed' };
+    const state = await loadOpenState(context, gameweek, 'fetchIfStale');
+    if (!state) return { kind: 'deadlinePassed' };
+    const { game, myTeam } = state;
 
     const chip = resolveLineupChip(chipChoice, myTeam.activeChip);
     const hasChipConflict = chip !== null && isTransferChip(myTeam.activeChip);
@@ -54,9 +57,9 @@ export function prepareTransfers(
 ): Promise<ActionResult | null> {
   const { gameweek } = shownQuote;
   return runManagerAction(context, { kind: 'transfers', gameweek }, async () => {
-    const { game, myTeam } = await loadCurrentState(context, gameweek, 'fetchFresh');
-    if (!isOpenForChanges(game, gameweek, context.runtime.clock.getNowMs()))
-      return { kind: 'deadlinePassed' };
+    const state = await loadOpenState(context, gameweek, 'fetchFresh');
+    if (!state) return { kind: 'deadlinePassed' };
+    const { game, myTeam } = state;
     return { kind: 'review', review: reviewTransfers(game, myTeam, shownQuote) };
   });
 }
@@ -68,9 +71,9 @@ export function submitTransfers(
 ): Promise<ActionResult | null> {
   const { gameweek } = quote;
   return runManagerAction(context, { kind: 'transfers', gameweek }, async () => {
-    const { game, myTeam } = await loadCurrentState(context, gameweek, 'fetchIfStale');
-    if (!isOpenForChanges(game, gameweek, context.runtime.clock.getNowMs()))
-      return { kind: 'deadlinePassed' };
+    const state = await loadOpenState(context, gameweek, 'fetchIfStale');
+    if (!state) return { kind: 'deadlinePassed' };
+    const { game, myTeam } = state;
 
     const review = reviewTransfers(game, myTeam, quote);
     if (review.error || review.changes.length > 0) return { kind: 'outdated', quote };
