@@ -5,7 +5,7 @@ export type StatusTone = 'neutral' | 'positive' | 'warning' | 'error';
 
 export type PlateTone = 'playing' | 'finished' | 'notStarted' | 'didNotPlay' | 'neutral';
 
-export interface ColorPair {
+interface ColorPair {
   background: string;
   text: string;
 }

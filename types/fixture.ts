@@ -27,7 +27,7 @@ const playerValuesSchema = z.array(
 export type FixturePlayerValue = z.infer<typeof playerValuesSchema>[number];
 
 /** A fixture with its per-player figures. Each list omits players whose value is 0. */
-export const detailedFixtureSchema = fixtureSchema.extend({
+const detailedFixtureSchema = fixtureSchema.extend({
   stats: z.object({
     goals: playerValuesSchema,
     assists: playerValuesSchema,

@@ -24,6 +24,6 @@ export const lineupDraftSchema = z.object({
   /** `unchanged` keeps whichever chip is active in the game, even one that the app has not seen. */
   chipChoice: z.enum([...lineupChipSchema.options, 'none', 'unchanged']),
 });
-export type LineupDraft = z.infer<typeof lineupDraftSchema>;
+type LineupDraft = z.infer<typeof lineupDraftSchema>;
 export type LineupEdits = Pick<LineupDraft, 'lineup' | 'chipChoice'>;
 export type ChipChoice = LineupDraft['chipChoice'];

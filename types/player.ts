@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const POSITIONS = ['GK', 'DEF', 'MID', 'FWD'] as const;
-export const positionSchema = z.enum(POSITIONS);
+const positionSchema = z.enum(POSITIONS);
 export type Position = z.infer<typeof positionSchema>;
 
 const playerStatusSchema = z.enum(['available', 'doubtful', 'injured', 'suspended', 'unavailable']);

@@ -31,7 +31,7 @@ const liveSchema = z.object({
 });
 
 /** A player, as known before the deadline, and the player's only fixture of the gameweek. */
-export interface Observation {
+interface Observation {
   player: Player;
   fixture: Fixture;
   stat: LiveStat;

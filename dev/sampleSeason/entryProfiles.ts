@@ -4,7 +4,7 @@ import { SAMPLE_ENTRY_IDS, SAMPLE_PLAYER_IDS, SAMPLE_TEAM_NAME } from './sampleI
 import type { StartYear } from './season';
 
 /** What an entry does for gameweek 21. */
-export interface EntryScript {
+interface EntryScript {
   chip?: ChipName;
   captainId?: number;
   /** Transfers beyond the free ones, which a scripted entry always uses up. */

@@ -24,7 +24,7 @@ function countPosition(players: Player[], position: Position): number {
   return sumBy(players, (player) => (player.position === position ? 1 : 0));
 }
 
-export function isValidFormation(starters: Player[]): boolean {
+function isValidFormation(starters: Player[]): boolean {
   return POSITIONS.every((position) => {
     const count = countPosition(starters, position);
     const { minStarterCount, maxStarterCount } = POSITION_RULES[position];

@@ -9,7 +9,7 @@ export const FIRST_DEADLINE_MS = Date.UTC(2026, 7, 15, 10);
 export const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** A 4-4-2 with a GK, MID, FWD, DEF bench, by slot. */
-export const DEFAULT_POSITIONS = 'GK DEF DEF DEF DEF MID MID MID MID FWD FWD GK MID FWD DEF';
+const DEFAULT_POSITIONS = 'GK DEF DEF DEF DEF MID MID MID MID FWD FWD GK MID FWD DEF';
 
 export function createPlayer(overrides: Partial<Player> = {}): Player {
   const id = overrides.id ?? 1;

@@ -16,7 +16,7 @@ export type Session = z.infer<typeof sessionSchema>;
 
 const recordSchema = z.object({ session: sessionSchema, expiresAtMs: z.number() });
 
-export interface StoredSession {
+interface StoredSession {
   session: Session;
   /** Null once the session has expired. */
   tokens: Tokens | null;

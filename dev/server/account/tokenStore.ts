@@ -15,14 +15,14 @@ export interface TokenResponse {
   expires_in: number;
 }
 
-export interface AuthorizationGrant {
+interface AuthorizationGrant {
   login: LoginName;
   clientId: string;
   redirectUri: string;
   codeChallenge: string;
 }
 
-export type Authentication = { login: LoginName } | { rejectionStatus: RejectionStatus };
+type Authentication = { login: LoginName } | { rejectionStatus: RejectionStatus };
 
 export interface TokenStore {
   createCode(grant: AuthorizationGrant): string;

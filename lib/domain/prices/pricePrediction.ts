@@ -6,7 +6,7 @@ const THRESHOLD_PCT = 100;
 /** The fallback formula expects a change once net transfers reach this share of the owners. */
 const OWNER_SHARE_PER_CHANGE = 0.1;
 
-export type PriceDirection = 'up' | 'down' | 'none';
+type PriceDirection = 'up' | 'down' | 'none';
 
 /** What every prediction from one bootstrap response shares. */
 export interface PriceContext {

@@ -14,7 +14,7 @@ import { rebuildSquad } from './rebuildSquad';
 import { listTransferOptions } from './transferOptions';
 import { scoreSquad } from './vacancyModel';
 
-export interface SuggestionStep {
+interface SuggestionStep {
   gameweek: number;
   chip: TransferChip | null;
   moves: Move[];
