@@ -15,7 +15,6 @@ interface ConfirmSheetProps {
   message?: string;
   children?: ReactNode;
   confirmLabel: string;
-  cancelLabel?: string;
   error?: string | null;
   isDestructive?: boolean;
   isLoading?: boolean;
@@ -27,7 +26,6 @@ export function ConfirmSheet({
   message,
   children,
   confirmLabel,
-  cancelLabel = 'Cancel',
   error,
   isDestructive = false,
   isLoading = false,
@@ -49,7 +47,7 @@ export function ConfirmSheet({
             onPress={onConfirm}
           />
           <Button
-            label={cancelLabel}
+            label="Cancel"
             variant="secondary"
             isDisabled={isLoading}
             onPress={sheetProps.onClose}

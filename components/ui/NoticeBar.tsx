@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StatusTone, Tone } from '@/constants/themes';
+import type { StatusTone } from '@/constants/themes';
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -17,7 +17,6 @@ interface NoticeBarProps {
   variant?: 'pill' | 'strip';
   icon?: string;
   trailingText?: string;
-  trailingTone?: Tone;
   action?: Action;
 }
 
@@ -27,11 +26,9 @@ export function NoticeBar({
   variant = 'pill',
   icon,
   trailingText,
-  trailingTone,
   action,
 }: NoticeBarProps): ReactElement {
-  const { statuses, tones } = useTheme();
-  const { background, text } = statuses[tone];
+  const { background, text } = useTheme().statuses[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
@@ -49,7 +46,7 @@ export function NoticeBar({
           {message}
         </AppText>
         {trailingText !== undefined && (
-          <AppText variant="label" color={trailingTone ? tones[trailingTone] : text}>
+          <AppText variant="label" color={text}>
             {trailingText}
           </AppText>
         )}
