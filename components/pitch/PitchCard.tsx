@@ -15,10 +15,7 @@ import { SHIRT_HEIGHT } from './pitchLayout';
 const MAX_FULL_SIZE_NAME_LENGTH = 10;
 const FIT_TO_WIDTH = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.75 };
 
-export interface PitchCardProps extends Pick<
-  AccessibilityProps,
-  'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction'
-> {
+export interface PitchCardProps extends Pick<AccessibilityProps, 'accessibilityHint'> {
   /** Passed to `onPress`, so that one stable handler serves every memoized card. */
   id: number;
   name: string;

@@ -14,15 +14,10 @@ interface LabeledSliderProps {
   value: number;
   minimumValue: number;
   maximumValue: number;
-  step?: number;
   onValueChange: (value: number) => void;
 }
 
-export function LabeledSlider({
-  label,
-  step = 1,
-  ...sliderProps
-}: LabeledSliderProps): ReactElement {
+export function LabeledSlider({ label, ...sliderProps }: LabeledSliderProps): ReactElement {
   const { name, colors } = useTheme();
   return (
     <View style={styles.row}>
@@ -32,7 +27,7 @@ export function LabeledSlider({
       <Slider
         tapToSeek
         accessibilityValue={{ text: label }}
-        step={step}
+        step={1}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outlineStrong}
         thumbTintColor={name === 'dark' ? colors.thumb : colors.primary}

@@ -1,13 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/tokens';
@@ -27,7 +21,6 @@ interface ScreenShellProps {
   /** Enables pull to refresh on a scrolling body. */
   onRefresh?: () => void;
   isRefreshing?: boolean;
-  contentStyle?: StyleProp<ViewStyle>;
 }
 
 export function ScreenShell({
@@ -39,7 +32,6 @@ export function ScreenShell({
   isScrollEnabled = true,
   onRefresh,
   isRefreshing = false,
-  contentStyle,
 }: ScreenShellProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -58,7 +50,7 @@ export function ScreenShell({
         {header ? <View style={styles.header}>{header}</View> : null}
         {body === 'scroll' ? (
           <ScrollView
-            contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
+            contentContainerStyle={[styles.content, styles.scrollContent]}
             keyboardShouldPersistTaps="handled"
             scrollEnabled={isScrollEnabled}
             showsVerticalScrollIndicator={false}
@@ -69,7 +61,7 @@ export function ScreenShell({
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.fill, styles.content, contentStyle]}>{children}</View>
+          <View style={[styles.fill, styles.content]}>{children}</View>
         )}
         {footerNotice}
         {footer ? (
