@@ -7,15 +7,13 @@ export interface SimulatedTeam {
   picks: EntryPicks | null;
   /** Every point outside this gameweek's gross score: earlier gameweeks, less transfer costs. */
   basePoints: number;
-  /** Teams compete within their group, for example one head-to-head match. Default: one group. */
-  groupId?: number;
 }
 
-/** The three probabilities sum to 1. In a group of two they are a win, a draw and a loss. */
+/** The three probabilities sum to 1. With two teams they are a win, a draw and a loss. */
 export interface TeamChance {
-  /** More points than every other team of the group. */
+  /** More points than every other team. */
   aheadProbability: number;
-  /** Joint top of the group. */
+  /** Joint top. */
   levelProbability: number;
   behindProbability: number;
 }

@@ -42,15 +42,10 @@ function collectOutcomes(
   return outcomesByPlayerId;
 }
 
-function groupCompetitors(competitors: readonly Competitor[]): Competitor[][] {
-  const groupIds = new Set(competitors.map(({ team }) => team.groupId));
-  return [...groupIds].map((groupId) => competitors.filter(({ team }) => team.groupId === groupId));
-}
-
-function recordLeaders(group: readonly Competitor[]): void {
+function recordLeaders(competitors: readonly Competitor[]): void {
   let topPoints = -Infinity;
   let leaders: Competitor[] = [];
-  group.forEach((competitor) => {
+  competitors.forEach((competitor) => {
     const points = competitor.team.basePoints + competitor.calculatePoints();
     if (points > topPoints) leaders = [competitor];
     else if (points === topPoints) leaders.push(competitor);
@@ -95,7 +90,6 @@ export function* simulateChances({
     const calculatePoints = picks && squad ? createTeamScorer(picks, squad, index) : () => 0;
     return { team, calculatePoints, aheadCount: 0, levelCount: 0 };
   });
-  const groups = groupCompetitors(competitors);
   yield 0;
 
   const matches = listRemainingMatches(outcomes, index, model);
@@ -105,7 +99,7 @@ export function* simulateChances({
     yield trial / trialCount;
     outcomes.forEach(resetOutcome);
     matches.forEach((match) => drawMatch(match, random));
-    groups.forEach(recordLeaders);
+    recordLeaders(competitors);
   }
 
   const byEntryId = new Map<number, TeamChance>();
