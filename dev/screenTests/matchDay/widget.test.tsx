@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/constants/time';
+import { deleteDefaultTeam } from '@/dev/screenTests/settings/deleteDefaultTeam';
 import { pressByLabel } from '@/dev/testing/press';
 import { renderApp } from '@/dev/testing/renderApp';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
@@ -16,12 +17,6 @@ async function openSettings(followedEntryIds: number[]) {
   const app = await renderApp(getServer(), { path: '/settings', followedEntryIds });
   await waitForWidget(app, { headline: '63' });
   return app;
-}
-
-async function deleteDefaultTeam() {
-  await pressByLabel('Northbank XI, default team');
-  await pressByLabel('Delete team');
-  await pressByLabel('Delete');
 }
 
 async function selectWidgetTeam(label: RegExp) {

@@ -5,6 +5,8 @@ import { pressByLabel } from '@/dev/testing/press';
 import { renderApp } from '@/dev/testing/renderApp';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
 
+import { deleteDefaultTeam } from './deleteDefaultTeam';
+
 const getServer = setUpFakeServer();
 
 async function openSettings(followedEntryIds = [1001]) {
@@ -13,12 +15,6 @@ async function openSettings(followedEntryIds = [1001]) {
   await app.waitUntilIdle();
   await pressByLabel('Settings');
   return app;
-}
-
-async function deleteDefaultTeam() {
-  await pressByLabel('Northbank XI, default team');
-  await pressByLabel('Delete team');
-  await pressByLabel('Delete');
 }
 
 function listStorageKeys({ services }, fragment) {
