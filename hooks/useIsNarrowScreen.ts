@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
+import { useDenseFontScale } from './useDenseFontScale';
 
 const MIN_REGULAR_WIDTH = 390;
 

@@ -5,7 +5,7 @@ import Svg, { G, Rect, Text } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { DURATIONS_MS, OPACITIES, SPACING } from '@/constants/tokens';
 import { TYPOGRAPHY } from '@/constants/typography';
-import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
+import { useDenseFontScale } from '@/hooks/useDenseFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import type { GameweekPoints } from '@/lib/domain/players/pointsHistory';
 import { formatCount, formatInteger } from '@/lib/format/numbers';

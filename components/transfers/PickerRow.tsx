@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/tokens';
-import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
+import { useDenseFontScale } from '@/hooks/useDenseFontScale';
 import { useGame } from '@/hooks/useGame';
 import type { ClubSchedule } from '@/lib/domain/fixtures/clubSchedule';
 import { getClub } from '@/lib/domain/game/gameIndex';

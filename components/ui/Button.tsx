@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
-import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
+import { useDenseFontScale } from '@/hooks/useDenseFontScale';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';

@@ -3,7 +3,7 @@ import { CircularProgress } from 'react-native-circular-progress';
 
 import type { Tone } from '@/constants/themes';
 import { SIZES } from '@/constants/tokens';
-import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
+import { useDenseFontScale } from '@/hooks/useDenseFontScale';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/tokens';
-import { useDenseFontScale } from '@/hooks/stats/useDenseFontScale';
+import { useDenseFontScale } from '@/hooks/useDenseFontScale';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
