@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { describeFixtures } from '@/components/fixtures/describeFixtures';
-import { SectionFallback } from '@/components/stats/SectionFallback';
+import { SectionFallback } from '@/components/shell/SectionFallback';
 import { Card } from '@/components/ui/Card';
 import { describeDifficulties, DifficultyCell } from '@/components/ui/DifficultyCell';
 import { useClubSchedule } from '@/hooks/stats/useClubSchedule';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PointsChart } from '@/components/players/PointsChart';
-import { SectionFallback } from '@/components/stats/SectionFallback';
+import { SectionFallback } from '@/components/shell/SectionFallback';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { usePointsHistories } from '@/hooks/stats/usePointsHistories';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SectionFallback } from '@/components/stats/SectionFallback';
+import { SectionFallback } from '@/components/shell/SectionFallback';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { NoticeBar } from '@/components/ui/NoticeBar';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { UnscheduledFixtures } from '@/components/fixtures/UnscheduledFixtures';
-import { SectionFallback } from '@/components/stats/SectionFallback';
+import { SectionFallback } from '@/components/shell/SectionFallback';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SIZES } from '@/constants/tokens';
 import { useClubSchedule } from '@/hooks/stats/useClubSchedule';

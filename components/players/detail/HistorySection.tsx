@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PointsChart } from '@/components/players/PointsChart';
-import { SectionFallback } from '@/components/stats/SectionFallback';
+import { SectionFallback } from '@/components/shell/SectionFallback';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { usePointsHistories } from '@/hooks/stats/usePointsHistories';

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PROBLEM_DESCRIPTIONS } from '@/components/shell/problemDescriptions';
 import { NoticeBar } from '@/components/ui/NoticeBar';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { DataStatus } from '@/hooks/useDataStatus';
+
+import { PROBLEM_DESCRIPTIONS } from './problemDescriptions';
 
 interface SectionFallbackProps {
   status: DataStatus;
