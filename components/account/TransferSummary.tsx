@@ -68,14 +68,20 @@ function MoveLine({ move }: { move: PricedMove }): ReactElement {
       accessibilityLabel={`Sell ${getPlayerName(game, move.outId)} for ${sellPrice} and buy ${getPlayerName(game, move.inId)} for ${purchasePrice}`}
       style={styles.row}
     >
-      <MoveSide playerId={move.outId} caption={`Sell ${sellPrice}`} />
+      <ReviewedPlayer playerId={move.outId} caption={`Sell ${sellPrice}`} />
       <Icon name="arrow-right" tone="primary" />
-      <MoveSide playerId={move.inId} caption={`Buy ${purchasePrice}`} />
+      <ReviewedPlayer playerId={move.inId} caption={`Buy ${purchasePrice}`} />
     </View>
   );
 }
 
-function MoveSide({ playerId, caption }: { playerId: number; caption: string }): ReactElement {
+function ReviewedPlayer({
+  playerId,
+  caption,
+}: {
+  playerId: number;
+  caption: string;
+}): ReactElement {
   const game = useGame();
   const player = game.playersById.get(playerId);
   return (

@@ -20,24 +20,24 @@ function clearTimer(timerId: number | undefined): void {
   timers.delete(timerId);
 }
 
-function armTimer(timerId: number, timer: Timer): void {
+function scheduleTimer(timerId: number, timer: Timer): void {
   clearTimeout(timer.handle);
   timers.set(timerId, timer);
   timer.handle = setTimeout(() => fireTimer(timerId, timer), Math.max(0, timer.dueMs - Date.now()));
-  // A response that settles after its test arms a timer, which must not keep Jest running.
+  // A response that settles after its test schedules a timer, which must not keep Jest running.
   timer.handle.unref();
 }
 
 function fireTimer(timerId: number, timer: Timer): void {
   clearTimer(timerId);
   if (timer.intervalMs !== null)
-    armTimer(timerId, { ...timer, dueMs: Date.now() + timer.intervalMs });
+    scheduleTimer(timerId, { ...timer, dueMs: Date.now() + timer.intervalMs });
   timer.callback();
 }
 
 function addTimer(callback: () => void, delayMs: number, intervalMs: number | null): number {
   const timerId = nextTimerId++;
-  armTimer(timerId, { callback, dueMs: Date.now() + delayMs, intervalMs });
+  scheduleTimer(timerId, { callback, dueMs: Date.now() + delayMs, intervalMs });
   return timerId;
 }
 
@@ -57,7 +57,7 @@ export function advanceTestClock(durationMs: number): void {
   for (const [timerId, timer] of [...timers]) {
     if (!timers.has(timerId)) continue;
     if (timer.dueMs <= Date.now()) fireTimer(timerId, timer);
-    else armTimer(timerId, timer);
+    else scheduleTimer(timerId, timer);
   }
 }
 

@@ -55,21 +55,21 @@ export function createRecordCache(
   const records = new Map<string, CachedRecord>();
   let size = 0;
 
-  function forgetRecord(storageKey: string): void {
+  function removeFromMemory(storageKey: string): void {
     const record = records.get(storageKey);
     if (record) size -= storageKey.length + record.json.length;
     records.delete(storageKey);
   }
 
   function addRecord(storageKey: string, record: CachedRecord): void {
-    forgetRecord(storageKey);
+    removeFromMemory(storageKey);
     records.set(storageKey, record);
     size += storageKey.length + record.json.length;
   }
 
   async function deleteRecords(storageKeys: readonly string[]): Promise<void> {
     if (storageKeys.length === 0) return;
-    storageKeys.forEach(forgetRecord);
+    storageKeys.forEach(removeFromMemory);
     await storage.multiRemove(storageKeys).catch(ignoreStorageError);
   }
 
@@ -88,7 +88,7 @@ export function createRecordCache(
     const evictedKeys: string[] = [];
     for (const { storageKey } of candidates) {
       if (size <= MAX_CACHE_SIZE * 0.8) break;
-      forgetRecord(storageKey);
+      removeFromMemory(storageKey);
       evictedKeys.push(storageKey);
     }
     void deleteRecords(evictedKeys);

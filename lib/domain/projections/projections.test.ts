@@ -7,7 +7,7 @@ const HOME = { homeClubId: 1, awayClubId: 2 };
 const AWAY = { homeClubId: 2, awayClubId: 1 };
 
 /** Projects player 1 of club 1 from gameweek 6. Player 2 of club 2 has played every minute. */
-function project({
+function projectPlayers({
   player = {},
   opponent = {},
   upcoming = [HOME],
@@ -39,7 +39,7 @@ function project({
 }
 
 function projectNext(options) {
-  return project(options).gameweeks[0];
+  return projectPlayers(options).gameweeks[0];
 }
 
 function getPoints(options) {
@@ -68,7 +68,7 @@ describe('the schedule', () => {
   });
 
   test('a fixture without a gameweek adds nothing', () => {
-    expect(project({ upcoming: [{ ...HOME, gameweek: null }] }).totalPoints).toBe(0);
+    expect(projectPlayers({ upcoming: [{ ...HOME, gameweek: null }] }).totalPoints).toBe(0);
   });
 
   test('a home match is worth more than the away match', () => {

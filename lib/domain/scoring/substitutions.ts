@@ -1,7 +1,7 @@
 import { countPositions, MIN_STARTER_COUNTS, STARTER_COUNT } from '@/lib/domain/squad/formation';
 import type { PlayerScore, Substitution } from '@/types/score';
 
-export type SquadMember = Pick<PlayerScore, 'playerId' | 'position' | 'status' | 'hasPlayed'>;
+export type ScoredMember = Pick<PlayerScore, 'playerId' | 'position' | 'status' | 'hasPlayed'>;
 
 /**
  * Takes the bench in order. Each substitute replaces the first absent starter whose replacement
@@ -9,7 +9,7 @@ export type SquadMember = Pick<PlayerScore, 'playerId' | 'position' | 'status' |
  *
  * @param squad 15 players, ordered by slot.
  */
-export function predictSubstitutions(squad: readonly SquadMember[]): Substitution[] {
+export function predictSubstitutions(squad: readonly ScoredMember[]): Substitution[] {
   const starters = squad.slice(0, STARTER_COUNT);
   let absentStarters = starters.filter(({ status }) => status === 'didNotPlay');
   if (absentStarters.length === 0) return [];

@@ -27,12 +27,12 @@ function createFixedTeam(basePoints) {
   return { entryId: null, picks: null, basePoints };
 }
 
-function simulate({ index, model }, teams, seed = 1) {
+function simulateScenario({ index, model }, teams, seed = 1) {
   return runToCompletion(simulateChances({ teams, index, model, seed }));
 }
 
 function getChance(scenario, teams) {
-  return simulate(scenario, teams).byEntryId.get(1);
+  return simulateScenario(scenario, teams).byEntryId.get(1);
 }
 
 function expectProbability(actual, expected) {
@@ -46,13 +46,19 @@ describe('once every match has ended', () => {
   });
 
   test('the leader has 100% and the others 0%', () => {
-    const chances = simulate(scenario, [createTeam(1, { 11: 20 }), createTeam(2), createTeam(3)]);
+    const chances = simulateScenario(scenario, [
+      createTeam(1, { 11: 20 }),
+      createTeam(2),
+      createTeam(3),
+    ]);
 
     expect([...chances.byEntryId.values()].map(getTopProbability)).toEqual([1, 0, 0]);
   });
 
   test('the result is settled', () => {
-    expect(simulate(scenario, [createTeam(1, { 11: 20 }), createTeam(2)]).isSettled).toBe(true);
+    expect(simulateScenario(scenario, [createTeam(1, { 11: 20 }), createTeam(2)]).isSettled).toBe(
+      true,
+    );
   });
 
   test('teams on equal totals are level, and both are top', () => {
@@ -114,7 +120,7 @@ describe('with one player left', () => {
   test('the result is not settled', () => {
     const teams = [createTeam(1, { 11: 20 }), createFixedTeam(0)];
 
-    expect(simulate(createLastMatch([STRIKER]), teams).isSettled).toBe(false);
+    expect(simulateScenario(createLastMatch([STRIKER]), teams).isSettled).toBe(false);
   });
 });
 
@@ -178,11 +184,11 @@ describe('reproducibility', () => {
   const teams = [createTeam(1, { 11: 20 }), createTeam(2, { 11: 21 })];
 
   test('the same seed gives the same chances', () => {
-    expect(simulate(scenario, teams, 7)).toEqual(simulate(scenario, teams, 7));
+    expect(simulateScenario(scenario, teams, 7)).toEqual(simulateScenario(scenario, teams, 7));
   });
 
   test('another seed gives other draws', () => {
-    expect(simulate(scenario, teams, 7)).not.toEqual(simulate(scenario, teams, 8));
+    expect(simulateScenario(scenario, teams, 7)).not.toEqual(simulateScenario(scenario, teams, 8));
   });
 
   test('the order of the teams does not change the chances', () => {
@@ -191,5 +197,7 @@ describe('reproducibility', () => {
 });
 
 test('there is no result when a picked player is missing from the index', () => {
-  expect(simulate(createLastMatch([]), [createTeam(1, { 11: 99 }), createTeam(2)])).toBeNull();
+  expect(
+    simulateScenario(createLastMatch([]), [createTeam(1, { 11: 99 }), createTeam(2)]),
+  ).toBeNull();
 });
