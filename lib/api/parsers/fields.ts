@@ -1,4 +1,9 @@
+import { z } from 'zod';
+
 import { CHIP_NAMES, type ChipName } from '@/types/game';
+
+export const optionalNumber = z.number().nullish();
+export const optionalText = z.string().nullish();
 
 export function parseTimestamp(text: string): number {
   const timeMs = Date.parse(text);

@@ -7,10 +7,13 @@ import type {
   StandingsPage,
 } from '@/types/league';
 
-import { joinNames, parseOptionalTimestamp, parseRank } from './fields';
-
-const optionalNumber = z.number().nullish();
-const optionalText = z.string().nullish();
+import {
+  joinNames,
+  optionalNumber,
+  optionalText,
+  parseOptionalTimestamp,
+  parseRank,
+} from './fields';
 
 const paginationSchema = z.object({ page: z.number(), has_next: z.boolean() });
 

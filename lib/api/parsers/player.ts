@@ -2,10 +2,13 @@ import { z } from 'zod';
 
 import { POSITIONS, type Player, type PlayerStatus } from '@/types/player';
 
-import { joinNames, parseDecimal, parseOptionalTimestamp } from './fields';
-
-const optionalNumber = z.number().nullish();
-const optionalText = z.string().nullish();
+import {
+  joinNames,
+  optionalNumber,
+  optionalText,
+  parseDecimal,
+  parseOptionalTimestamp,
+} from './fields';
 
 export const elementSchema = z.object({
   id: z.number(),
