@@ -5,6 +5,7 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { useNowMs } from '@/hooks/useNowMs';
 import { isFixtureLive } from '@/lib/domain/game/fixtureState';
 import { listFixturePicks, listMatches } from '@/lib/domain/matches/matchList';
+import { toggleId } from '@/lib/domain/toggleId';
 import type { GameweekScore, ScoreIndex } from '@/types/score';
 
 import { MatchCard } from './MatchCard';
@@ -28,9 +29,7 @@ export function MatchesView({ index, score, isConfirmed }: MatchesViewProps): Re
   );
 
   function toggleFixture(fixtureId: number): void {
-    setExpandedIds((ids) =>
-      ids.includes(fixtureId) ? ids.filter((id) => id !== fixtureId) : [...ids, fixtureId],
-    );
+    setExpandedIds((ids) => toggleId(ids, fixtureId));
   }
 
   if (fixtures.length === 0) {

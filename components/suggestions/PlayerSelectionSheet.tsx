@@ -18,6 +18,7 @@ import { useGame } from '@/hooks/useGame';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { getClub } from '@/lib/domain/game/gameIndex';
 import { SQUAD_SIZE } from '@/lib/domain/squad/formation';
+import { toggleId } from '@/lib/domain/toggleId';
 import { formatDecimal, formatPrice } from '@/lib/format/numbers';
 import type { Player } from '@/types/player';
 
@@ -86,9 +87,7 @@ export function PlayerSelectionSheet({
   const { criteria, matchingPlayers, updateCriteria } = usePlayerFilter(players);
 
   function togglePlayer(playerId: number): void {
-    setSelectedIds((ids) =>
-      ids.includes(playerId) ? ids.filter((id) => id !== playerId) : [...ids, playerId],
-    );
+    setSelectedIds((ids) => toggleId(ids, playerId));
   }
 
   function applySelection(): void {

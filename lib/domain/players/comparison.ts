@@ -1,3 +1,4 @@
+import { toggleId } from '@/lib/domain/toggleId';
 import type { GameIndex } from '@/types/game';
 import type { Player } from '@/types/player';
 
@@ -13,7 +14,5 @@ export function parseComparedPlayers(game: GameIndex, idsText: string): Player[]
 
 /** Removes `playerId` if it is present; otherwise adds it, unless the comparison is full. */
 export function toggleComparedId(playerIds: readonly number[], playerId: number): number[] {
-  return playerIds.includes(playerId)
-    ? playerIds.filter((id) => id !== playerId)
-    : [...playerIds, playerId].slice(0, MAX_COMPARED_COUNT);
+  return toggleId(playerIds, playerId).slice(0, MAX_COMPARED_COUNT);
 }
