@@ -1,7 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import 'expo-router/testing-library';
 
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -18,3 +19,13 @@ jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, nul
 jest.requireMock('react-native-reanimated').useReducedMotion = (): boolean => true;
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// A response can arrive between two steps of a test, outside `act` and `waitFor`.
+notifyManager.setBatchNotifyFunction(act);
+notifyManager.setNotifyFunction(act);
+
+// FlashList sets state in an animation frame. The worklets mock installs the frame scheduler.
+jest.requireMock('react-native-worklets');
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((timeMs) => void act(() => callback(timeMs)));

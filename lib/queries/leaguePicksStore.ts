@@ -1,4 +1,4 @@
-import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
+import { notifyManager, QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 
 import type { CoreRuntime } from '@/lib/runtime/coreRuntime';
@@ -52,7 +52,7 @@ export function createLeaguePicksStore(
       if (!hasChanges || !isSubscribed) return;
       hasChanges = false;
       snapshot = new Map(states);
-      listener();
+      notifyManager.schedule(listener);
     }
 
     function updateState(entryId: number, state: PicksState): void {
