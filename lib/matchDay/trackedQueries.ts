@@ -1,5 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
 
+import { getSquadGameweek } from '@/lib/domain/squad/publicSquadState';
 import type { QueryDefinition } from '@/lib/queries/serverData';
 import type { CoreRuntime } from '@/lib/runtime/coreRuntime';
 import { selectDefaultTeam, selectWidgetTeam } from '@/lib/teams/teamSelectors';
@@ -20,10 +21,8 @@ export function getSquadQuery(
   { season, entryId }: FollowedTeam,
   gameweek: number,
 ): QueryDefinition<EntryPicks | null> {
-  const currentQuery = queries.getPicksQuery(season, entryId, gameweek);
-  return serverData.read(currentQuery)?.activeChip === 'freehit'
-    ? queries.getPicksQuery(season, entryId, gameweek - 1)
-    : currentQuery;
+  const picks = serverData.read(queries.getPicksQuery(season, entryId, gameweek));
+  return queries.getPicksQuery(season, entryId, picks ? getSquadGameweek(picks) : gameweek);
 }
 
 /** The picks that the widget and notifications need in the current gameweek, each once. */
