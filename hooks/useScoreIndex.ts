@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { isFixtureLive } from '@/lib/domain/game/fixtureState';
-import { findGameweek, isGameweekConfirmed } from '@/lib/domain/game/gameweeks';
+import { areScoresConfirmed } from '@/lib/domain/game/gameweeks';
 import { getScoreIndex } from '@/lib/queries/derivedData';
 import type { ScoreIndex } from '@/types/score';
 
 import { useGame } from './useGame';
-import { useGameweekFixturesQuery, useLiveQuery, useStatusQuery } from './useGameQueries';
+import { useGameweekFixturesQuery, useLiveQuery } from './useGameQueries';
 
 export interface ScoreIndexResult {
   /** Undefined while loading. Keeps its identity until a figure changes. */
@@ -20,16 +20,14 @@ export interface ScoreIndexResult {
 /** The scores of every player in one gameweek. A null `gameweekId`, as in preseason, loads nothing. */
 export function useScoreIndex(gameweekId: number | null): ScoreIndexResult {
   const game = useGame();
-  const { data: status } = useStatusQuery();
   const liveResult = useLiveQuery(gameweekId);
   const fixturesResult = useGameweekFixturesQuery(gameweekId);
-  const gameweek = gameweekId === null ? null : findGameweek(game, gameweekId);
   const { data: live } = liveResult;
   const { data: gameweekFixtures } = fixturesResult;
 
   return {
     index: live && gameweekFixtures && getScoreIndex(game, live, gameweekFixtures),
-    isConfirmed: gameweek !== null && isGameweekConfirmed(gameweek, status),
+    isConfirmed: areScoresConfirmed(live, gameweekFixtures),
     isLive: gameweekFixtures?.fixtures.some(isFixtureLive) ?? false,
     results: [liveResult, fixturesResult],
   };

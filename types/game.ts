@@ -58,6 +58,5 @@ export const gameweekStatusSchema = z.object({
   /** Null in preseason. */
   gameweek: z.number().nullable(),
   isBonusConfirmed: z.boolean(),
-  areLeaguesUpdated: z.boolean(),
 });
 export type GameweekStatus = z.infer<typeof gameweekStatusSchema>;

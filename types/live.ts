@@ -50,6 +50,12 @@ export const liveGameweekSchema = z.object({
 });
 export type LiveGameweek = z.infer<typeof liveGameweekSchema>;
 
+export const liveRecordSchema = liveGameweekSchema.extend({
+  /** Whether the gameweek was confirmed when the response arrived. The response does not say. */
+  isConfirmed: z.boolean(),
+});
+export type LiveRecord = z.infer<typeof liveRecordSchema>;
+
 /** One fixture of a player's season. */
 export const playerMatchSchema = z.object({
   fixtureId: z.number(),

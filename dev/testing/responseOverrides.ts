@@ -40,3 +40,11 @@ export function removePublishedBonus(server: FakeGameServer): void {
     return body;
   });
 }
+
+/** Leaves a player out of the bootstrap until the returned function is called. */
+export function removeBootstrapPlayer(server: FakeGameServer, playerId: number): () => void {
+  return server.overrideResponse('bootstrap-static/', (body: { elements: { id: number }[] }) => ({
+    ...body,
+    elements: body.elements.filter(({ id }) => id !== playerId),
+  }));
+}

@@ -1,5 +1,5 @@
 import type { FeedObservation } from '@/lib/domain/feed/updateFeed';
-import { isGameweekConfirmed } from '@/lib/domain/game/gameweeks';
+import { areScoresConfirmed } from '@/lib/domain/game/gameweeks';
 import { calculateGameweekScore } from '@/lib/domain/scoring/gameweekScore';
 import { buildWidgetSummary } from '@/lib/domain/widget/widgetSummary';
 import { getScoreIndex } from '@/lib/queries/derivedData';
@@ -32,10 +32,20 @@ export function readObservation(
   return score ? { score, index, observedAtMs: live.generatedAtMs } : undefined;
 }
 
+function areCachedScoresConfirmed(
+  { serverData, queries }: CoreRuntime,
+  { season, currentGameweek }: GameIndex,
+): boolean {
+  if (!currentGameweek) return false;
+  return areScoresConfirmed(
+    serverData.read(queries.getLiveQuery(season, currentGameweek.id)),
+    serverData.read(queries.getGameweekFixturesQuery(season, currentGameweek.id)),
+  );
+}
+
 export function readWidgetSummary(runtime: CoreRuntime): WidgetSummary {
   const team = selectWidgetTeam(runtime.stores.teams.getState());
-  const state = readGameState(runtime);
-  const game = state?.game;
+  const game = readGameState(runtime)?.game;
   const observation = team && game ? readObservation(runtime, game, team) : undefined;
   const nowMs = runtime.clock.getNowMs();
   return buildWidgetSummary({
@@ -43,8 +53,7 @@ export function readWidgetSummary(runtime: CoreRuntime): WidgetSummary {
     game,
     index: observation?.index,
     score: observation && observation.score,
-    isConfirmed:
-      !!game?.currentGameweek && isGameweekConfirmed(game.currentGameweek, state?.status),
+    isConfirmed: game !== undefined && areCachedScoresConfirmed(runtime, game),
     updatedAtMs: observation?.observedAtMs ?? game?.generatedAtMs ?? nowMs,
     nowMs,
   });

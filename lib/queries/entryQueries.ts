@@ -40,14 +40,17 @@ export function createEntryQueries(
   serverData: ServerData,
   gameQueries: GameQueries,
 ): EntryQueries {
-  const { defineSeasonQuery } = gameQueries;
+  const { defineSeasonQuery, verifyPickedPlayers } = gameQueries;
   const limitConcurrency = pLimit(MAX_CONCURRENT_PICKS_REQUESTS);
 
-  function fetchPicks(entryId: number, gameweek: number): Promise<EntryPicks | null> {
-    return limitConcurrency(api.fetchEntryPicks, entryId, gameweek).catch((error: unknown) => {
+  async function fetchPicks(entryId: number, gameweek: number): Promise<EntryPicks | null> {
+    const request = limitConcurrency(api.fetchEntryPicks, entryId, gameweek);
+    const entryPicks = await request.catch((error: unknown) => {
       if (getFailureKind(error) === 'notFound') return null;
       throw error;
     });
+    if (entryPicks) await verifyPickedPlayers(entryPicks.picks);
+    return entryPicks;
   }
 
   /** Picks change twice: they appear after the deadline and are rewritten at confirmation. */

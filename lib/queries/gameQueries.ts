@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { ApiError } from '@/lib/api/apiError';
 import type { GameApi } from '@/lib/api/gameApi';
 import type { ServerClock } from '@/lib/api/serverClock';
-import { findGameweek } from '@/lib/domain/game/gameweeks';
+import { findGameweek, isGameweekConfirmed } from '@/lib/domain/game/gameweeks';
 import { isOlderFixtures, isOlderGame, isOlderLive } from '@/lib/domain/game/responseOrder';
 import {
   fixtureSchema,
@@ -12,23 +13,26 @@ import {
 } from '@/types/fixture';
 import { gameSchema, gameweekStatusSchema, type Game, type GameweekStatus } from '@/types/game';
 import {
-  liveGameweekSchema,
+  liveRecordSchema,
   playerMatchSchema,
-  type LiveGameweek,
+  type LiveRecord,
   type PlayerMatch,
 } from '@/types/live';
 
+import { getGameIndex } from './derivedData';
 import { DEFAULT_STALE_TIME_MS, LIVE_STALE_TIME_MS } from './networkPolicy';
 import type { QueryDefinition, QuerySpecification, ServerData } from './serverData';
 
 export interface GameQueries {
   /** For a query whose key holds a season: it never stores another season's response. */
   defineSeasonQuery: <Data>(specification: QuerySpecification<Data>) => QueryDefinition<Data>;
+  /** Reloads the bootstrap when it lacks a picked player, and rejects when it still does. */
+  verifyPickedPlayers: (picks: readonly { playerId: number }[]) => Promise<void>;
   getGameQuery: () => QueryDefinition<Game>;
   getStatusQuery: (season: number) => QueryDefinition<GameweekStatus>;
   getSeasonFixturesQuery: (season: number) => QueryDefinition<Fixture[]>;
   getGameweekFixturesQuery: (season: number, gameweek: number) => QueryDefinition<GameweekFixtures>;
-  getLiveQuery: (season: number, gameweek: number) => QueryDefinition<LiveGameweek>;
+  getLiveQuery: (season: number, gameweek: number) => QueryDefinition<LiveRecord>;
   getPlayerMatchesQuery: (season: number, playerId: number) => QueryDefinition<PlayerMatch[]>;
 }
 
@@ -43,7 +47,7 @@ export function createGameQueries(
   function selectNewer<Data>(
     query: QueryDefinition<Data>,
     next: Data,
-    isOlder: (next: Data, previous: Data) => boolean,
+    isOlder: (next: NoInfer<Data>, previous: NoInfer<Data>) => boolean,
   ): Data {
     const previous = serverData.read(query);
     return previous && isOlder(next, previous) ? previous : next;
@@ -55,17 +59,39 @@ export function createGameQueries(
     fetchData: async () => selectNewer(gameQuery, await api.fetchGame(), isOlderGame),
   });
 
-  let seasonCheck: Promise<Game> | null = null;
+  let gameRequest: Promise<Game> | null = null;
+
+  /** Concurrent callers share one request. */
+  function fetchGameIfOlder(maxAgeMs: number): Promise<Game> {
+    gameRequest ??= serverData
+      .fetchIfStale({ ...gameQuery, staleTime: () => maxAgeMs })
+      .finally(() => {
+        gameRequest = null;
+      });
+    return gameRequest;
+  }
+
+  async function verifyPickedPlayers(picks: readonly { playerId: number }[]): Promise<void> {
+    const findUnknownId = (game: Game): number | undefined =>
+      picks.find(({ playerId }) => !getGameIndex(game).playersById.has(playerId))?.playerId;
+    const cachedGame = serverData.read(gameQuery);
+    if (!cachedGame || findUnknownId(cachedGame) === undefined) return;
+
+    const unknownId = findUnknownId(await fetchGameIfOlder(LIVE_STALE_TIME_MS));
+    if (unknownId !== undefined) {
+      throw new ApiError(
+        { kind: 'invalidResponse' },
+        `Picked playerId=${unknownId} is missing from the bootstrap`,
+      );
+    }
+  }
 
   /** After a season's last deadline the service can reassign every id at any time. */
   async function verifySeason(season: number | undefined): Promise<void> {
     let game = serverData.read(gameQuery);
     const nowMs = clock.getNowMs();
     const isSeasonOver = game?.gameweeks.every(({ deadlineMs }) => deadlineMs < nowMs);
-    if (isSeasonOver)
-      game = await (seasonCheck ??= serverData.fetchIfStale(gameQuery).finally(() => {
-        seasonCheck = null;
-      }));
+    if (isSeasonOver) game = await fetchGameIfOlder(DEFAULT_STALE_TIME_MS);
     if (game && game.season !== season) {
       throw new Error(
         `Query for season=${season} is obsolete: the service is in season=${game.season}`,
@@ -88,8 +114,22 @@ export function createGameQueries(
     return generatedAtMs > followingDeadlineMs ? Infinity : DEFAULT_STALE_TIME_MS;
   }
 
+  function isConfirmationReported(season: number, gameweekId: number): boolean {
+    const game = serverData.read(gameQuery);
+    const gameweek = game && findGameweek(game, gameweekId);
+    if (!gameweek) return false;
+    return isGameweekConfirmed(gameweek, serverData.read(queries.getStatusQuery(season)));
+  }
+
+  async function fetchLiveRecord(season: number, gameweek: number): Promise<LiveRecord> {
+    const live = await api.fetchLiveGameweek(gameweek);
+    const record = { ...live, isConfirmed: isConfirmationReported(season, gameweek) };
+    return selectNewer(queries.getLiveQuery(season, gameweek), record, isOlderLive);
+  }
+
   const queries: GameQueries = {
     defineSeasonQuery,
+    verifyPickedPlayers,
     getGameQuery: () => gameQuery,
     getStatusQuery: (season) =>
       defineSeasonQuery({
@@ -118,14 +158,12 @@ export function createGameQueries(
     getLiveQuery: (season, gameweek) =>
       defineSeasonQuery({
         key: ['live', { season, gameweek }],
-        schema: liveGameweekSchema,
-        fetchData: async () =>
-          selectNewer(
-            queries.getLiveQuery(season, gameweek),
-            await api.fetchLiveGameweek(gameweek),
-            isOlderLive,
-          ),
-        getStaleTimeMs: ({ generatedAtMs }) => getGameweekStaleTimeMs(gameweek, generatedAtMs),
+        schema: liveRecordSchema,
+        fetchData: () => fetchLiveRecord(season, gameweek),
+        getStaleTimeMs: ({ generatedAtMs, isConfirmed }) =>
+          !isConfirmed && isConfirmationReported(season, gameweek)
+            ? 0
+            : getGameweekStaleTimeMs(gameweek, generatedAtMs),
       }),
     getPlayerMatchesQuery: (season, playerId) =>
       defineSeasonQuery({

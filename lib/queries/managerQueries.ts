@@ -16,7 +16,11 @@ export function getMyTeamQuery(
   return queries.defineSeasonQuery({
     key: [PRIVATE_RECORD_KIND, { season, entryId, gameweek }],
     schema: myTeamSchema,
-    fetchData: () => fetchMyTeam(account, entryId),
+    fetchData: async () => {
+      const myTeam = await fetchMyTeam(account, entryId);
+      await queries.verifyPickedPlayers(myTeam.picks);
+      return myTeam;
+    },
     getStaleTimeMs: () => LIVE_STALE_TIME_MS,
   });
 }

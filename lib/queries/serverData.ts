@@ -13,7 +13,7 @@ export interface QueryDefinition<Data> {
   queryFn: () => Promise<Data>;
   staleTime: (query: Query<Data, Error, Data, CacheKey>) => number;
   initialData: () => Data | undefined;
-  initialDataUpdatedAt: () => number | undefined;
+  initialDataUpdatedAt: () => number;
 }
 
 export interface QuerySpecification<Data> {
@@ -66,6 +66,12 @@ export function createServerData(queryClient: QueryClient, recordCache: RecordCa
     return queryClient.getQueryCache().build(queryClient, query);
   }
 
+  /** A record written while the device clock was ahead would stay fresh until that time. */
+  function getStoredTimeMs(key: CacheKey): number {
+    const updatedAtMs = recordCache.getUpdatedAtMs(key) ?? 0;
+    return updatedAtMs > Date.now() ? 0 : updatedAtMs;
+  }
+
   async function fetchFresh<Data>(query: QueryDefinition<Data>): Promise<Data> {
     const data = await query.queryFn();
     writeData(query, data);
@@ -79,7 +85,7 @@ export function createServerData(queryClient: QueryClient, recordCache: RecordCa
       staleTime: ({ state: { data } }) =>
         getStaleTimeMs && data !== undefined ? getStaleTimeMs(data) : DEFAULT_STALE_TIME_MS,
       initialData: () => recordCache.read(key, schema),
-      initialDataUpdatedAt: () => recordCache.getUpdatedAtMs(key),
+      initialDataUpdatedAt: () => getStoredTimeMs(key),
     }),
     read: (query) => getCachedQuery(query).state.data,
     write: writeData,

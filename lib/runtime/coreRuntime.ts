@@ -51,12 +51,11 @@ export function createCoreRuntime(services: Services): CoreRuntime {
   const stores = createUserStores(services.storage, userDataWriter);
   let restoration: Promise<void> | null = null;
 
-  /** What the followed teams' screens need for the current gameweek while offline. */
+  /** What the followed teams' screens need for the current and the next gameweek while offline. */
   function isEssentialRecord([, { gameweek, entryId, leagueId, playerId }]: CacheKey): boolean {
     const game = serverData.read(gameQueries.getGameQuery());
-    const isCurrent =
-      gameweek === undefined ||
-      (game !== undefined && gameweek === getGameIndex(game).currentGameweek?.id);
+    const currentGameweekId = (game && getGameIndex(game).currentGameweek?.id) ?? 0;
+    const isCurrent = gameweek === undefined || gameweek >= currentGameweekId;
     const isFollowed =
       entryId === undefined ||
       stores.teams.getState().teams.some((team) => team.entryId === entryId);

@@ -73,15 +73,13 @@ export function parseGame(body: unknown, generatedAtMs: number): Game {
 
 const eventStatusSchema = z.object({
   status: z.array(z.object({ event: z.number(), bonus_added: z.boolean() })),
-  leagues: z.string().nullish(),
 });
 
 /** Maps `event-status/`, which has one row per match day of the current gameweek. */
 export function parseGameweekStatus(body: unknown): GameweekStatus {
-  const { status: matchDays, leagues } = eventStatusSchema.parse(body);
+  const { status: matchDays } = eventStatusSchema.parse(body);
   return {
     gameweek: matchDays[0]?.event ?? null,
     isBonusConfirmed: matchDays.length > 0 && matchDays.every((day) => day.bonus_added),
-    areLeaguesUpdated: leagues === 'Updated',
   };
 }

@@ -1,4 +1,6 @@
+import type { GameweekFixtures } from '@/types/fixture';
 import type { Game, Gameweek, GameweekStatus } from '@/types/game';
+import type { LiveRecord } from '@/types/live';
 
 export function findGameweek(game: Game, gameweekId: number): Gameweek | null {
   return game.gameweeks.find(({ id }) => id === gameweekId) ?? null;
@@ -21,4 +23,13 @@ export function isGameweekConfirmed(
   status: GameweekStatus | undefined,
 ): boolean {
   return gameweek.isBonusConfirmed || (status?.gameweek === gameweek.id && status.isBonusConfirmed);
+}
+
+/** Whether these copies hold the final figures. A cached copy can predate the confirmation. */
+export function areScoresConfirmed(
+  live: LiveRecord | undefined,
+  gameweekFixtures: GameweekFixtures | undefined,
+): boolean {
+  if (!live || !gameweekFixtures) return false;
+  return live.isConfirmed && gameweekFixtures.fixtures.every(({ isConfirmed }) => isConfirmed);
 }

@@ -43,7 +43,7 @@ describe('listAwaitedData', () => {
   });
 
   test('includes the bootstrap when the status names a later gameweek', () => {
-    const status = { gameweek: 2, isBonusConfirmed: false, areLeaguesUpdated: false };
+    const status = { gameweek: 2, isBonusConfirmed: false };
 
     expect(listAwaitedData({ ...betweenMatchDays, status }, nextDayMs)).toEqual(['game']);
   });
