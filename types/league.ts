@@ -40,7 +40,6 @@ export type StandingRow = z.infer<typeof standingRowSchema>;
 
 const pageSchema = z.object({
   leagueId: z.number(),
-  leagueName: z.string(),
   firstGameweek: z.number(),
   page: z.number(),
   /** More rows or more new members follow. */

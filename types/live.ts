@@ -34,7 +34,6 @@ const liveStatSchema = z.object({
   points: z.number(),
   /** At least one minute or a card. */
   hasPlayed: z.boolean(),
-  startCount: z.number(),
   /** Taken from the response, not from the player's club, which can change mid-season. */
   fixtureIds: z.array(z.number()),
   /** Sums to `points`. Empty until the player has minutes or points. */

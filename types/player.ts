@@ -31,7 +31,6 @@ export const playerSchema = z.object({
   // Season totals. In preseason the service still reports the previous season's.
   totalPoints: z.number(),
   minutes: z.number(),
-  startCount: z.number(),
   goalCount: z.number(),
   assistCount: z.number(),
   cleanSheetCount: z.number(),

@@ -31,7 +31,6 @@ export function createPlayer(overrides: Partial<Player> = {}): Player {
     gameweekNetTransferCount: 0,
     totalPoints: 0,
     minutes: 0,
-    startCount: 0,
     goalCount: 0,
     assistCount: 0,
     cleanSheetCount: 0,
@@ -137,7 +136,6 @@ export function createLiveStat(overrides: Partial<LiveStat> = {}): LiveStat {
     minutes,
     points,
     hasPlayed,
-    startCount: hasPlayed ? 1 : 0,
     fixtureIds,
     lines: hasPlayed
       ? [{ fixtureId: fixtureIds[0] ?? 1, kind: 'minutes', value: minutes, points }]

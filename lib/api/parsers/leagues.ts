@@ -51,7 +51,6 @@ function mapEnvelope(
 ): Omit<StandingsPage, 'rows'> {
   return {
     leagueId: response.league.id,
-    leagueName: response.league.name,
     firstGameweek: response.league.start_event ?? 1,
     page: response.standings.page,
     hasNextPage: response.standings.has_next || Boolean(response.new_entries?.has_next),

@@ -7,7 +7,6 @@ const liveElementSchema = z.object({
   stats: z.object({
     minutes: z.number(),
     total_points: z.number(),
-    starts: z.number().nullish(),
   }),
   explain: z.array(
     z.object({
@@ -54,7 +53,6 @@ function mapLiveStat({ id, stats, explain }: z.infer<typeof liveElementSchema>):
     points: stats.total_points,
     hasPlayed:
       stats.minutes > 0 || lines.some(({ kind }) => kind === 'yellowCards' || kind === 'redCards'),
-    startCount: stats.starts ?? 0,
     fixtureIds: explain.map(({ fixture }) => fixture),
     lines,
   };

@@ -27,7 +27,6 @@ function createEmptyStat(player: Player, fixtures: readonly DetailedFixture[]): 
     minutes: 0,
     points: 0,
     hasPlayed: false,
-    startCount: 0,
     fixtureIds: fixtures
       .filter((fixture) => involvesClub(fixture, player.clubId))
       .map(({ id }) => id),
