@@ -17,6 +17,7 @@ import { useSeasonFixturesQuery } from '@/hooks/useGameQueries';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useRuntime } from '@/hooks/useRuntime';
 import { findNextGameweek } from '@/lib/domain/game/gameweeks';
+import { isAfterFreeHit } from '@/lib/domain/squad/squadState';
 import { removeSavedEdits } from '@/lib/manager/lineupDrafts';
 
 import { ChipSelector } from './ChipSelector';
@@ -89,8 +90,9 @@ function TeamLineup(): ReactElement {
           />
           {editor.state.source === 'public' && (
             <AppText variant="caption" tone="muted" align="center">
-              Based on {team.teamName} at the last deadline. Changes since then are private to its
-              manager.
+              Based on {team.teamName}{' '}
+              {isAfterFreeHit(editor.state) ? 'before its Free Hit' : 'at the last deadline'}.
+              Changes since then are private to its manager.
             </AppText>
           )}
         </>

@@ -12,6 +12,7 @@ import type { StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
 import { formatPrice } from '@/lib/format/numbers';
 
 import { ChipStat } from './ChipStat';
+import { describeSquadState } from './describePlan';
 import { FreeTransferStat } from './FreeTransferStat';
 
 interface OverviewCardProps {
@@ -24,13 +25,9 @@ interface OverviewCardProps {
 export function OverviewCard({ planner, step, onSelectGameweek }: OverviewCardProps): ReactElement {
   const { state } = planner;
   const [isSuggestOpen, setIsSuggestOpen] = useState(false);
-  const footer = state.source === 'public' && (
-    <NoticeBar
-      variant="strip"
-      tone="neutral"
-      icon="clock-rotate-left"
-      message={`Your team as of the GW ${state.gameweek - 1} deadline`}
-    />
+  const stateDescription = describeSquadState(state);
+  const footer = stateDescription !== null && (
+    <NoticeBar variant="strip" tone="neutral" icon="clock-rotate-left" message={stateDescription} />
   );
 
   return (

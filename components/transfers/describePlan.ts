@@ -4,8 +4,13 @@ import type { FixtureCounts } from '@/lib/domain/plans/planOutlook';
 import type { MoveProblem, StepProblem } from '@/lib/domain/plans/planProblems';
 import { MAX_PLAYERS_PER_CLUB } from '@/lib/domain/squad/clubLimit';
 import { MAX_TRANSFER_COUNT } from '@/lib/domain/squad/freeTransfers';
+import {
+  calculateMadeTransfersPointsCost,
+  isAfterFreeHit,
+  type SquadState,
+} from '@/lib/domain/squad/squadState';
 import { CHIP_LABELS } from '@/lib/format/labels';
-import { formatCount, formatPrice } from '@/lib/format/numbers';
+import { formatCount, formatInteger, formatPrice } from '@/lib/format/numbers';
 import type { GameIndex } from '@/types/game';
 import type { PlannedMove, PlanStep } from '@/types/plan';
 
@@ -22,6 +27,20 @@ export const CHIP_ERROR_LABELS: Record<ChipError, string> = {
 
 export function getPlayerName(game: GameIndex, playerId: number | null): string {
   return (playerId === null ? null : game.playersById.get(playerId)?.name) ?? 'Unknown player';
+}
+
+/** What the plan starts from; null for a manager who has made no transfer yet. */
+export function describeSquadState(state: SquadState): string | null {
+  const { source, gameweek, madeTransferCount } = state;
+  if (source === 'public') {
+    return isAfterFreeHit(state)
+      ? `Your team from before the GW ${gameweek - 1} Free Hit`
+      : `Your team as of the GW ${gameweek - 1} deadline`;
+  }
+  if (madeTransferCount === 0) return null;
+  const pointsCost = calculateMadeTransfersPointsCost(state);
+  const hit = pointsCost > 0 ? ` · ${formatInteger(-pointsCost)} hit` : '';
+  return `${formatCount(madeTransferCount, 'transfer')} made for GW ${gameweek}${hit}`;
 }
 
 export function describeShortfall(shortfallTenths: number): string {

@@ -66,8 +66,11 @@ export function usePublicSquadState(entryId: number): SquadStateResult {
     return derivePublicSquadState(game, records, matchesByPlayerId);
   }, [game, records, playerIds, matchLists]);
 
+  if (latestPicks === null || squadPicks === null) {
+    return { state: null, transfers: NO_TRANSFERS, results: [latestResult, squadResult] };
+  }
   return {
-    state: latestPicks === null || squadPicks === null ? null : derivedState,
+    state: derivedState,
     transfers: transfers ?? NO_TRANSFERS,
     results: [historyResult, transfersResult, latestResult, squadResult, ...results],
   };

@@ -29,6 +29,12 @@ test('after a free hit the previous squad and bank return', async () => {
   expect(screen.queryByLabelText('Remove Ødegaard')).toBeNull();
 });
 
+test('after a free hit the screen says which squad it shows', async () => {
+  await openEntry(SAMPLE_ENTRY_IDS.freeHit);
+
+  expect(await screen.findByText('Your team from before the GW 21 Free Hit')).toBeOnTheScreen();
+});
+
 test("a late joiner's sell price starts from the price at joining", async () => {
   const entryPath = `entry/${SAMPLE_ENTRY_IDS.lateJoiner}`;
   const [{ element: playerId }] = getSampleResponse(`${entryPath}/event/21/picks/`, 'live').picks;
@@ -75,6 +81,16 @@ test.each([
 
   expect(await screen.findByText('Your squad isn’t public yet')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sign in')).toBeOnTheScreen();
+});
+
+test('without a public squad, a failed transfers request shows no error', async () => {
+  getServer().setMoment('preseason');
+  getServer().setFault({ kind: 'notFound', path: 'entry/1001/transfers/' });
+
+  await openEntry(SAMPLE_ENTRY_IDS.sampleTeam);
+
+  await screen.findByText('Your squad isn’t public yet');
+  expect(screen.queryByText(/^Not found/)).toBeNull();
 });
 
 test('after the last deadline there is nothing to plan', async () => {

@@ -85,6 +85,14 @@ test("a manager sees the game's own bank and remaining free transfers", async ()
   expect(screen.getByLabelText('Free transfers: 3')).toBeDisabled();
 });
 
+test('a manager sees the cost of the transfers that have been made', async () => {
+  getServer().updateManagedTeam({ freeTransferCount: 1, madeTransferCount: 3 });
+
+  await openAsManager();
+
+  expect(await screen.findByText('3 transfers made for GW 22 · −8 hit')).toBeOnTheScreen();
+});
+
 test('submitted moves drop out, and later gameweeks keep theirs', async () => {
   await openAsManager(NEXT_STEP, createStep(23, [[brooklow, marford]]));
 

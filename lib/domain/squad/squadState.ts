@@ -1,6 +1,7 @@
 import type { ChipName } from '@/types/game';
 
-import type { ChipHistory } from './chips';
+import { findPlayedChip, type ChipHistory } from './chips';
+import { calculateTransferPointsCost, countRemainingFreeTransfers } from './freeTransfers';
 
 export interface SquadMember {
   playerId: number;
@@ -36,4 +37,18 @@ export interface SquadState extends Squad, ChipHistory {
 
 export function hasPlayer({ members }: Squad, playerId: number): boolean {
   return members.some((member) => member.playerId === playerId);
+}
+
+/** Whether the squad has reverted, and so differs from the one that played the last gameweek. */
+export function isAfterFreeHit({ playedChips, gameweek }: SquadState): boolean {
+  return findPlayedChip(playedChips, gameweek - 1) === 'freehit';
+}
+
+/** The cost of the transfers that have been made for `state.gameweek`. No plan includes it. */
+export function calculateMadeTransfersPointsCost(state: SquadState): number {
+  const { freeTransferCount, madeTransferCount, activeChip: chip } = state;
+  return calculateTransferPointsCost(
+    countRemainingFreeTransfers({ freeTransferCount, transferCount: 0, chip }),
+    madeTransferCount,
+  );
 }
