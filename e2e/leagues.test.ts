@@ -41,7 +41,7 @@ describe.each([
     await checkLayout(page, `rival-transfers-${suffix}`);
 
     await page.getByLabel('Compare with my team').tap();
-    await page.getByText(/% – .*%/).waitFor();
+    await page.getByText(/% v .*%/).waitFor();
     await checkLayout(page, `compare-${suffix}`);
   });
 

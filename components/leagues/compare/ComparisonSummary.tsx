@@ -73,7 +73,7 @@ export function ComparisonSummary({
             <NoticeBar
               variant="strip"
               message={`Estimated chance ahead ${overallBaseGap === null ? 'this' : 'after'} GW`}
-              trailingText={firstChance && `${firstChance} – ${secondChance}`}
+              trailingText={firstChance && `${firstChance} v ${secondChance}`}
             />
           )}
           <ConnectionNotice variant="strip" status={status} />

@@ -83,7 +83,7 @@ describe('Team Compare', () => {
 
     await renderApp(getServer(), { path: COMPARE_PATH });
 
-    expect(await screen.findByText(/^(0% – 100%|100% – 0%)$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^(0% v 100%|100% v 0%)$/)).toBeOnTheScreen();
   });
 
   test('a team without a lineup is named', async () => {
