@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Entry, EntryHistory, EntryPicks, Transfer } from '@/types/entry';
 import type { Fixture, GameweekFixtures } from '@/types/fixture';
 import type { Game, GameweekStatus } from '@/types/game';
-import type { LiveRecord, PlayerMatch } from '@/types/live';
+import type { LiveRecord } from '@/types/live';
 
 import { useGame } from './useGame';
 import { useRuntime } from './useRuntime';
@@ -32,10 +32,6 @@ export function useGameweekFixturesQuery(
 export function useLiveQuery(gameweek: number | null): UseQueryResult<LiveRecord> {
   const query = useRuntime().queries.getLiveQuery(useGame().season, gameweek ?? 0);
   return useQuery({ ...query, enabled: gameweek !== null });
-}
-
-export function usePlayerMatchesQuery(playerId: number): UseQueryResult<PlayerMatch[]> {
-  return useQuery(useRuntime().queries.getPlayerMatchesQuery(useGame().season, playerId));
 }
 
 export function useEntryQuery(entryId: number): UseQueryResult<Entry> {
