@@ -16,7 +16,7 @@ function setFault(kind) {
 
 test.each([
   ['pitch', {}, 'Projected'],
-  ['small', { viewport: 'small', followedEntryIds: [longNames] }, 'Projected'],
+  ['small', { viewport: 'small', followedEntryIds: [longNames] }, '5 left'],
   [
     'large-light',
     { viewport: 'large', appearance: 'light', followedEntryIds: [transferCost] },

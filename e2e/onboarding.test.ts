@@ -17,6 +17,9 @@ test.each(['small', 'medium'])('the confirmation fits a %s phone', async (viewpo
   await page.getByText(SAMPLE_TEAM_NAME).waitFor();
   await expectNoHorizontalOverflow(page);
   await saveScreenshot(page, `onboarding-confirm-${viewport}`);
+  const cardText = await page.getByText(/^Manager 1001/).boundingBox();
+  const button = await page.getByLabel('Follow this team').boundingBox();
+  expect(cardText!.y + cardText!.height).toBeLessThan(button!.y);
 });
 
 test('an unknown ID shows its error beside the field', async () => {

@@ -42,7 +42,7 @@ function PointsStrip({ planner, step, projections }: PointsStripProps): ReactEle
   return (
     <NoticeBar
       variant="strip"
-      message={stepPoints === null ? 'Estimated' : `Estimated ${stepPoints.toFixed(1)} pts`}
+      message={stepPoints === null ? 'Estimated' : `Est. ${stepPoints.toFixed(1)} pts`}
       trailingText={`Whole plan ${planPoints.toFixed(1)}${gainText}`}
     />
   );

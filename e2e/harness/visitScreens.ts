@@ -26,7 +26,7 @@ const SCREEN_VISITS: ScreenVisit[] = [
   { name: 'standings', tapLabels: ['Back', /^Office League/], loadedText: /^[<>]?\d+%$/ },
   { name: 'ownership', tapLabels: ['Ownership'], loadedText: 'Your differentials' },
   { name: 'rival', tapLabels: ['Table', /^Minus Four Again, /], loadedText: 'Projected' },
-  { name: 'team-compare', tapLabels: ['Compare with my team'], loadedText: /% – .*%/ },
+  { name: 'team-compare', tapLabels: ['Compare with my team'], loadedText: /% v .*%/ },
   { name: 'pick-team', tapLabels: ['Pick Team'], loadedText: 'Best XI' },
   { name: 'best-lineup', tapLabels: ['Best XI'], loadedText: 'Bench order' },
   { name: 'transfers', tapLabels: ['Close', 'Transfers'], loadedText: /^Whole plan/ },
