@@ -48,3 +48,12 @@ export function removeBootstrapPlayer(server: FakeGameServer, playerId: number):
     elements: body.elements.filter(({ id }) => id !== playerId),
   }));
 }
+
+export function overridePlayer(server: FakeGameServer, playerId: number, fields: object): void {
+  server.overrideResponse('bootstrap-static/', (body: { elements: { id: number }[] }) => ({
+    ...body,
+    elements: body.elements.map((element) =>
+      element.id === playerId ? { ...element, ...fields } : element,
+    ),
+  }));
+}

@@ -6,12 +6,13 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { DAY_MS } from '@/constants/time';
 import { pressByLabel } from '@/dev/testing/press';
 import { renderApp } from '@/dev/testing/renderApp';
+import { overridePlayer } from '@/dev/testing/responseOverrides';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
 import { signIn } from '@/dev/testing/signIn';
 import { createStoreEntry } from '@/dev/testing/storedData';
 import { setActiveTeam } from '@/lib/teams/teamActions';
 
-import { DEADLINE_MS, MY_TEAM_PATH, overridePlayer, renderManagerApp } from './renderManagerApp';
+import { DEADLINE_MS, MY_TEAM_PATH, renderManagerApp } from './renderManagerApp';
 
 const getServer = setUpFakeServer();
 const path = '/pick-team';

@@ -29,12 +29,3 @@ export async function renderManagerApp(
 export function listPostBodies(server: FakeGameServer, path: string): unknown[] {
   return server.findRequests(path, 'POST').map(({ body }) => body);
 }
-
-export function overridePlayer(server: FakeGameServer, playerId: number, fields: object): void {
-  server.overrideResponse('bootstrap-static/', (body: { elements: { id: number }[] }) => ({
-    ...body,
-    elements: body.elements.map((element) =>
-      element.id === playerId ? { ...element, ...fields } : element,
-    ),
-  }));
-}

@@ -2,15 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/constants/time';
 import { pressByLabel } from '@/dev/testing/press';
+import { overridePlayer } from '@/dev/testing/responseOverrides';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
 
-import {
-  DEADLINE_MS,
-  listPostBodies,
-  MY_TEAM_PATH,
-  overridePlayer,
-  renderManagerApp,
-} from './renderManagerApp';
+import { DEADLINE_MS, listPostBodies, MY_TEAM_PATH, renderManagerApp } from './renderManagerApp';
 
 const getServer = setUpFakeServer();
 const path = '/pick-team';

@@ -5,17 +5,12 @@ import type { TestServicesOptions } from '@/dev/testing/createTestServices';
 import { createStep, createStoredPlan, createTransferPlan } from '@/dev/testing/plans';
 import { pressByLabel } from '@/dev/testing/press';
 import { renderApp } from '@/dev/testing/renderApp';
+import { overridePlayer } from '@/dev/testing/responseOverrides';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
 import { createStoreEntry } from '@/dev/testing/storedData';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/httpClient';
 
-import {
-  DEADLINE_MS,
-  listPostBodies,
-  MY_TEAM_PATH,
-  overridePlayer,
-  renderManagerApp,
-} from './renderManagerApp';
+import { DEADLINE_MS, listPostBodies, MY_TEAM_PATH, renderManagerApp } from './renderManagerApp';
 
 const getServer = setUpFakeServer();
 const path = '/transfers';

@@ -4,10 +4,11 @@ import { SAMPLE_ENTRY_IDS } from '@/dev/sampleSeason/sampleIds';
 import { createStep, createStoredPlan, createTransferPlan } from '@/dev/testing/plans';
 import { pressByLabel } from '@/dev/testing/press';
 import { renderApp } from '@/dev/testing/renderApp';
+import { overridePlayer } from '@/dev/testing/responseOverrides';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
 import { createFollowedTeam, createStoreEntry } from '@/dev/testing/storedData';
 
-import { openTransfers, overridePlayer, PLAYER_IDS } from './openTransfers';
+import { openTransfers, PLAYER_IDS } from './openTransfers';
 
 const getServer = setUpFakeServer();
 const { thorncroft, brooklow, marford, correia, stanwood, harlow, harfield, clayby } = PLAYER_IDS;

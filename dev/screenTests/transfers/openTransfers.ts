@@ -30,11 +30,3 @@ export async function openTransfers(
   await app.waitUntilIdle();
   return app;
 }
-
-/** Changes one player's bootstrap fields. */
-export function overridePlayer(server: FakeGameServer, playerId: number, fields: object): void {
-  server.overrideResponse('bootstrap-static/', (body: { elements: { id: number }[] }) => ({
-    ...body,
-    elements: body.elements.map((row) => (row.id === playerId ? { ...row, ...fields } : row)),
-  }));
-}

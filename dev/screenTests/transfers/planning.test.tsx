@@ -4,9 +4,10 @@ import { mockViewLayout } from '@/dev/testing/mockViewLayout';
 import { createStep } from '@/dev/testing/plans';
 import { pressByLabel } from '@/dev/testing/press';
 import { renderApp } from '@/dev/testing/renderApp';
+import { overridePlayer } from '@/dev/testing/responseOverrides';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
 
-import { openTransfers, overridePlayer, PLAYER_IDS } from './openTransfers';
+import { openTransfers, PLAYER_IDS } from './openTransfers';
 
 const getServer = setUpFakeServer();
 const { thorncroft, harfield, brooklow, odegaard, marford } = PLAYER_IDS;

@@ -4,9 +4,10 @@ import { getSampleResponse } from '@/dev/sampleSeason/getSampleResponse';
 import { SAMPLE_ENTRY_IDS } from '@/dev/sampleSeason/sampleIds';
 import { pressByLabel } from '@/dev/testing/press';
 import { renderApp } from '@/dev/testing/renderApp';
+import { overridePlayer } from '@/dev/testing/responseOverrides';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
 
-import { openTransfers, overridePlayer } from './openTransfers';
+import { openTransfers } from './openTransfers';
 
 const getServer = setUpFakeServer();
 
