@@ -4,7 +4,7 @@ import { describeFixtures } from '@/components/fixtures/describeFixtures';
 import { SectionFallback } from '@/components/shell/SectionFallback';
 import { Card } from '@/components/ui/Card';
 import { describeDifficulties, DifficultyCell } from '@/components/ui/DifficultyCell';
-import { useClubSchedule } from '@/hooks/stats/useClubSchedule';
+import { useClubSchedule } from '@/hooks/useClubSchedule';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useGame } from '@/hooks/useGame';
 import { useSeasonFixturesQuery } from '@/hooks/useGameQueries';
