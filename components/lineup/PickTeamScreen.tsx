@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActionResultSheet } from '@/components/account/ActionResultSheet';
 import { SessionNotice } from '@/components/account/SessionNotice';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
-import { DeadlineHeader } from '@/components/transfers/DeadlineHeader';
+import { DeadlineHeader } from '@/components/shell/DeadlineHeader';
 import { AppText } from '@/components/ui/AppText';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { useManagerAction } from '@/hooks/account/useManagerAction';

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { SessionNotice } from '@/components/account/SessionNotice';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
+import { DeadlineHeader } from '@/components/shell/DeadlineHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { useProjections } from '@/hooks/advice/useProjections';
 import { usePlanner } from '@/hooks/transfers/usePlanner';
@@ -13,7 +14,6 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import type { SquadState } from '@/lib/domain/squad/squadState';
 import type { Transfer } from '@/types/entry';
 
-import { DeadlineHeader } from './DeadlineHeader';
 import { GameweekChips } from './GameweekChips';
 import { MissedMoves } from './MissedMoves';
 import { OverviewCard } from './OverviewCard';

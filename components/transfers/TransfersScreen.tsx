@@ -4,6 +4,7 @@ import { SessionNotice } from '@/components/account/SessionNotice';
 import { SignInButton } from '@/components/account/SignInButton';
 import { ConnectionNotice } from '@/components/shell/ConnectionNotice';
 import { DataFallback } from '@/components/shell/DataFallback';
+import { DeadlineHeader } from '@/components/shell/DeadlineHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { useSquadState } from '@/hooks/transfers/useSquadState';
@@ -12,7 +13,6 @@ import { useActiveTeam, useGame } from '@/hooks/useGame';
 import { useSeasonFixturesQuery } from '@/hooks/useGameQueries';
 import { findNextGameweek } from '@/lib/domain/game/gameweeks';
 
-import { DeadlineHeader } from './DeadlineHeader';
 import { ExpiredPlans } from './ExpiredPlans';
 import { NoSquadState } from './NoSquadState';
 import { PlannerView } from './PlannerView';

@@ -1,13 +1,14 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
-import { SettingsButton } from '@/components/shell/SettingsButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useGame } from '@/hooks/useGame';
 import { useNowMs } from '@/hooks/useNowMs';
 import { findNextGameweek } from '@/lib/domain/game/gameweeks';
 import { formatDuration } from '@/lib/format/times';
 import type { Gameweek } from '@/types/game';
+
+import { SettingsButton } from './SettingsButton';
 
 function describeDeadline(gameweek: Gameweek | null, nowMs: number): string {
   if (!gameweek) return 'No more deadlines';
