@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerShirt } from '@/components/shell/PlayerShirt';
-import { getPlayerName } from '@/components/transfers/describePlan';
 import { PlayerSummary } from '@/components/transfers/PlayerSummary';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +10,7 @@ import { Stat } from '@/components/ui/Stat';
 import { StatRow } from '@/components/ui/StatRow';
 import { SIZES, SPACING } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
+import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import { formatCount, formatInteger, formatPrice } from '@/lib/format/numbers';
 import type { PricedMove } from '@/types/submission';
 

@@ -1,9 +1,5 @@
-import {
-  CLUB_LIMIT_LABEL,
-  describeShortfall,
-  getPlayerName,
-} from '@/components/transfers/describePlan';
-import { getClub } from '@/lib/domain/game/gameIndex';
+import { CLUB_LIMIT_LABEL, describeShortfall } from '@/components/transfers/describePlan';
+import { getClub, getPlayerName } from '@/lib/domain/game/gameIndex';
 import { MAX_TRANSFER_COUNT } from '@/lib/domain/squad/freeTransfers';
 import type { QuoteChange, TransferError } from '@/lib/domain/submissions/transferReview';
 import { CHIP_LABELS } from '@/lib/format/labels';

@@ -1,3 +1,4 @@
+import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import { CHIP_LABELS } from '@/lib/format/labels';
 import type { GameIndex } from '@/types/game';
 import type { PicksState } from '@/types/leagueTable';
@@ -9,10 +10,6 @@ export const PLAY_STATUS_LABELS: Record<PlayStatus, string> = {
   finished: 'Finished',
   didNotPlay: 'Did not play',
 };
-
-export function getPlayerName(game: GameIndex, playerId: number): string {
-  return game.playersById.get(playerId)?.name ?? 'Unknown player';
-}
 
 /** The player whose points are multiplied; null when captain and vice-captain did not play. */
 export function getCaptainName(game: GameIndex, score: GameweekScore): string | null {

@@ -12,7 +12,8 @@ import type { LineupEditor } from '@/hooks/lineup/useLineupEditor';
 import type { SwapSelection } from '@/hooks/lineup/useSwapSelection';
 import { useGame } from '@/hooks/useGame';
 import type { ClubSchedule } from '@/lib/domain/fixtures/clubSchedule';
-import { listBenchIds, listPlayers, listStarterIds } from '@/lib/domain/lineup/lineup';
+import { listPlayers } from '@/lib/domain/game/gameIndex';
+import { listBenchIds, listStarterIds } from '@/lib/domain/lineup/lineup';
 import { listSwapTargetIds } from '@/lib/domain/lineup/lineupEdits';
 import { POSITIONS, type Player } from '@/types/player';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getPlayerName } from '@/components/transfers/describePlan';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
+import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import type { StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
 
 /** A summary of the moves in `steps`, one line each. */

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/tokens';
 import type { Planner } from '@/hooks/transfers/usePlanner';
 import { useGame } from '@/hooks/useGame';
+import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import {
   canCarryForward,
   carryForward,
@@ -16,8 +17,6 @@ import {
 import { CHIP_LABELS } from '@/lib/format/labels';
 import type { GameIndex } from '@/types/game';
 import type { PlanStep } from '@/types/plan';
-
-import { getPlayerName } from './describePlan';
 
 interface MissedMovesProps {
   planner: Planner;

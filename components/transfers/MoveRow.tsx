@@ -7,10 +7,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextButton } from '@/components/ui/TextButton';
 import { SIZES, SPACING } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
+import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import type { MoveEvaluation } from '@/lib/domain/plans/evaluateMoves';
 import type { MoveProblem } from '@/lib/domain/plans/planProblems';
 
-import { describeMoveProblem, getPlayerName } from './describePlan';
+import { describeMoveProblem } from './describePlan';
 import { MoveSide } from './MoveSide';
 
 interface MoveRowProps {

@@ -6,9 +6,9 @@ import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
+import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import { formatPrice } from '@/lib/format/numbers';
 
-import { getPlayerName } from './describePlan';
 import { PlayerSummary } from './PlayerSummary';
 
 interface MoveSideProps {

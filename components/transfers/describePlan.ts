@@ -1,4 +1,4 @@
-import { getClub } from '@/lib/domain/game/gameIndex';
+import { getClub, getPlayerName } from '@/lib/domain/game/gameIndex';
 import type { ChipError } from '@/lib/domain/plans/evaluatePlan';
 import type { FixtureCounts } from '@/lib/domain/plans/planOutlook';
 import type { MoveProblem, StepProblem } from '@/lib/domain/plans/planProblems';
@@ -24,10 +24,6 @@ export const CHIP_ERROR_LABELS: Record<ChipError, string> = {
   otherChipActive: 'Another chip is active',
   unavailable: 'Not available',
 };
-
-export function getPlayerName(game: GameIndex, playerId: number | null): string {
-  return (playerId === null ? null : game.playersById.get(playerId)?.name) ?? 'Unknown player';
-}
 
 /** What the plan starts from; null for a manager who has made no transfer yet. */
 export function describeSquadState(state: SquadState): string | null {

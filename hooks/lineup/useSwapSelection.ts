@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useCancelSelectionOnBack } from '@/hooks/useBackButton';
 import { useGame } from '@/hooks/useGame';
-import { listPlayers } from '@/lib/domain/lineup/lineup';
+import { listPlayers } from '@/lib/domain/game/gameIndex';
 import { swapPlayers } from '@/lib/domain/lineup/lineupEdits';
 import type { Player } from '@/types/player';
 

@@ -7,9 +7,9 @@ import { FilterChip } from '@/components/ui/FilterChip';
 import { SPACING } from '@/constants/tokens';
 import type { ClassicTable } from '@/hooks/leagues/useClassicLeague';
 import { useGame } from '@/hooks/useGame';
+import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import type { WhatIfEvent } from '@/types/simulation';
 
-import { getPlayerName } from '../describeTeam';
 import { describeWhatIfEvent } from './whatIfLabels';
 import { WhatIfSheet } from './WhatIfSheet';
 

@@ -1,3 +1,4 @@
+import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import { LONG_APPEARANCE_MINUTES } from '@/lib/domain/scoring/pointsTable';
 import { formatCount } from '@/lib/format/numbers';
 import type { FeedChange } from '@/types/feed';
@@ -17,10 +18,6 @@ const CORRECTION_TEXTS: Partial<Record<FeedChange['kind'], string>> = {
   saves: 'saves revised',
   defensiveContribution: 'defensive contribution removed',
 };
-
-function getPlayerName(game: GameIndex, playerId: number | null): string {
-  return game.playersById.get(playerId ?? 0)?.name ?? 'Unknown player';
-}
 
 function getCorrectionText({ kind, value, previousValue }: FeedChange): string | undefined {
   return value <= previousValue ? CORRECTION_TEXTS[kind] : undefined;

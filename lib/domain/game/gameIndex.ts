@@ -1,4 +1,5 @@
 import type { Club, Game, GameIndex } from '@/types/game';
+import type { Player } from '@/types/player';
 
 export function buildGameIndex(game: Game): GameIndex {
   return {
@@ -19,4 +20,13 @@ export function getClub(game: GameIndex, clubId: number): Club {
       strength: null,
     }
   );
+}
+
+/** Omits an id that the bootstrap does not list. */
+export function listPlayers(game: GameIndex, playerIds: readonly number[]): Player[] {
+  return playerIds.flatMap((playerId) => game.playersById.get(playerId) ?? []);
+}
+
+export function getPlayerName(game: GameIndex, playerId: number | null): string {
+  return (playerId === null ? null : game.playersById.get(playerId)?.name) ?? 'Unknown player';
 }

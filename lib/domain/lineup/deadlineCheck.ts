@@ -1,4 +1,5 @@
 import { listClubFixtures, type ClubSchedule } from '@/lib/domain/fixtures/clubSchedule';
+import { listPlayers } from '@/lib/domain/game/gameIndex';
 import { isTransferChip } from '@/lib/domain/squad/chips';
 import { MAX_FREE_TRANSFER_COUNT } from '@/lib/domain/squad/freeTransfers';
 import type { SquadState } from '@/lib/domain/squad/squadState';
@@ -6,7 +7,7 @@ import type { ChipName, GameIndex } from '@/types/game';
 import type { Player } from '@/types/player';
 
 import type { EditedTeam } from './editedTeam';
-import { listPlayers, listScoringIds } from './lineup';
+import { listScoringIds } from './lineup';
 
 /** An unused chip is reported this many gameweeks before its window ends, so that all four can be played. */
 const CHIP_WARNING_GAMEWEEK_COUNT = 4;

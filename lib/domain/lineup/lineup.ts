@@ -1,3 +1,4 @@
+import { listPlayers } from '@/lib/domain/game/gameIndex';
 import {
   countPositions,
   getPositionIndex,
@@ -8,15 +9,10 @@ import {
 import type { SquadMember } from '@/lib/domain/squad/squadState';
 import type { ChipName, GameIndex } from '@/types/game';
 import type { Lineup } from '@/types/lineup';
-import { POSITIONS, type Player, type Position } from '@/types/player';
+import { POSITIONS, type Position } from '@/types/player';
 
 export type LineupError =
   { kind: 'tooFewStarters'; position: Position } | { kind: 'unknownPlayer' | 'invalidCaptains' };
-
-/** Omits an id that the bootstrap does not list. */
-export function listPlayers(game: GameIndex, playerIds: readonly number[]): Player[] {
-  return playerIds.flatMap((playerId) => game.playersById.get(playerId) ?? []);
-}
 
 export function listStarterIds({ playerIds }: Lineup): number[] {
   return playerIds.slice(0, STARTER_COUNT);

@@ -1,9 +1,10 @@
+import { listPlayers } from '@/lib/domain/game/gameIndex';
 import { selectBestLineup } from '@/lib/domain/projections/bestLineup';
 import { getCaptainBonusMultiplier } from '@/lib/domain/projections/squadPoints';
 import type { ChipName, GameIndex } from '@/types/game';
 import type { Lineup } from '@/types/lineup';
 
-import { isStarter, listBenchIds, listPlayers, listScoringIds } from './lineup';
+import { isStarter, listBenchIds, listScoringIds } from './lineup';
 
 export interface LineupAdvice {
   lineup: Lineup;

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 import { isValidFormation } from '@/dev/testing/formationRules';
 import { createMarket } from '@/dev/testing/plans';
+import { listPlayers } from '@/lib/domain/game/gameIndex';
 
-import { findLineupError, listBenchIds, listPlayers, listStarterIds } from './lineup';
+import { findLineupError, listBenchIds, listStarterIds } from './lineup';
 import {
   listSwapTargetIds,
   reconcileLineup,

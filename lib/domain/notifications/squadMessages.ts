@@ -1,3 +1,4 @@
+import { listPlayers } from '@/lib/domain/game/gameIndex';
 import {
   createPriceContext,
   predictPriceChange,
@@ -48,7 +49,7 @@ export function updateSquadNews(
   const priceContext = createPriceContext(game, nowMs);
   const news: SquadNews = [];
   const messages: PushMessage[] = [];
-  for (const player of playerIds.flatMap((id) => game.playersById.get(id) ?? [])) {
+  for (const player of listPlayers(game, playerIds)) {
     const currentMessages = [
       describeAvailability(player, game.season),
       describePriceChange(player, game.season, priceContext),

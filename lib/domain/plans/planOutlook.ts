@@ -1,4 +1,5 @@
 import { listClubFixtures, type ClubSchedule } from '@/lib/domain/fixtures/clubSchedule';
+import { listPlayers } from '@/lib/domain/game/gameIndex';
 import { rankPoints } from '@/lib/domain/projections/bestLineup';
 import { getExpectedPoints } from '@/lib/domain/projections/projections';
 import { calculateSquadPoints } from '@/lib/domain/projections/squadPoints';
@@ -18,7 +19,10 @@ export interface FixtureCounts {
 
 /** The squad's players in slot order, including those of `step.vacantIds`. */
 export function listSquadPlayers(game: GameIndex, step: StepEvaluation): Player[] {
-  return step.squad.members.flatMap(({ playerId }) => game.playersById.get(playerId) ?? []);
+  return listPlayers(
+    game,
+    step.squad.members.map(({ playerId }) => playerId),
+  );
 }
 
 export function countBlanksAndDoubles(

@@ -1,3 +1,4 @@
+import { listPlayers } from '@/lib/domain/game/gameIndex';
 import { toggleId } from '@/lib/domain/toggleId';
 import type { GameIndex } from '@/types/game';
 import type { Player } from '@/types/player';
@@ -7,9 +8,8 @@ export const MAX_COMPARED_COUNT = 4;
 
 /** Resolves comma-separated ids. Unknown, repeated and surplus ids are dropped. */
 export function parseComparedPlayers(game: GameIndex, idsText: string): Player[] {
-  return [...new Set(idsText.split(',').map(Number))]
-    .flatMap((id) => game.playersById.get(id) ?? [])
-    .slice(0, MAX_COMPARED_COUNT);
+  const playerIds = [...new Set(idsText.split(',').map(Number))];
+  return listPlayers(game, playerIds).slice(0, MAX_COMPARED_COUNT);
 }
 
 /** Removes `playerId` if it is present; otherwise adds it, unless the comparison is full. */
