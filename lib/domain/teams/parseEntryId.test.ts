@@ -6,6 +6,11 @@ test.each([
   '1 234 567',
   '1,234,567',
   '001234567',
+  '#1234567',
+  '\u200e1234567\u200f',
+  '１２３４５６７',
+  '١٢٣٤٥٦٧',
+  '۱۲۳۴۵۶۷',
   'https://fantasy.premierleague.com/entry/1234567/event/21',
   'fantasy.premierleague.com/en/Entry/1234567/history',
 ])('parseEntryId reads %j', (text) => {
