@@ -8,6 +8,7 @@ import { NoticeBar } from '@/components/ui/NoticeBar';
 import { Stat } from '@/components/ui/Stat';
 import { SPACING } from '@/constants/tokens';
 import type { Planner } from '@/hooks/transfers/usePlanner';
+import { useActiveTeam } from '@/hooks/useGame';
 import type { StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
 import { formatPrice } from '@/lib/format/numbers';
 
@@ -25,7 +26,7 @@ interface OverviewCardProps {
 export function OverviewCard({ planner, step, onSelectGameweek }: OverviewCardProps): ReactElement {
   const { state } = planner;
   const [isSuggestOpen, setIsSuggestOpen] = useState(false);
-  const stateDescription = describeSquadState(state);
+  const stateDescription = describeSquadState(state, useActiveTeam().teamName);
   const footer = stateDescription !== null && (
     <NoticeBar variant="strip" tone="neutral" icon="clock-rotate-left" message={stateDescription} />
   );

@@ -26,15 +26,15 @@ export const CHIP_ERROR_LABELS: Record<ChipError, string> = {
 };
 
 /** What the plan starts from; null for a manager who has made no transfer yet. */
-export function describeSquadState(state: SquadState): string | null {
+export function describeSquadState(state: SquadState, teamName: string): string | null {
   const { source, gameweek, madeTransferCount } = state;
   if (source === 'public') {
     return isAfterFreeHit(state)
-      ? `Your team from before the GW ${gameweek - 1} Free Hit`
-      : `Your team as of the GW ${gameweek - 1} deadline`;
+      ? `${teamName} before the GW ${gameweek - 1} Free Hit`
+      : `${teamName} as of the GW ${gameweek - 1} deadline`;
   }
   if (madeTransferCount === 0) return null;
-  const pointsCost = calculateMadeTransfersPointsCost(state);
+  const pointsCost = calculateMadeTransfersPointsCost(state, state.activeChip);
   const hit = pointsCost > 0 ? ` · ${formatInteger(-pointsCost)} hit` : '';
   return `${formatCount(madeTransferCount, 'transfer')} made for GW ${gameweek}${hit}`;
 }

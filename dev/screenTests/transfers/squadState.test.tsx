@@ -19,7 +19,7 @@ async function openEntry(entryId) {
 test("a follower's state is dated to the last deadline", async () => {
   await openTransfers(getServer());
 
-  expect(screen.getByText('Your team as of the GW 21 deadline')).toBeOnTheScreen();
+  expect(screen.getByText('Northbank XI as of the GW 21 deadline')).toBeOnTheScreen();
 });
 
 test('after a free hit the previous squad and bank return', async () => {
@@ -33,7 +33,7 @@ test('after a free hit the previous squad and bank return', async () => {
 test('after a free hit the screen says which squad it shows', async () => {
   await openEntry(SAMPLE_ENTRY_IDS.freeHit);
 
-  expect(await screen.findByText('Your team from before the GW 21 Free Hit')).toBeOnTheScreen();
+  expect(await screen.findByText(/ before the GW 21 Free Hit$/)).toBeOnTheScreen();
 });
 
 test("a late joiner's sell price starts from the price at joining", async () => {

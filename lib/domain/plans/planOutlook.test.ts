@@ -45,6 +45,16 @@ describe('calculateStepPoints', () => {
     expect(calculateStepPoints(game, projections, step)).toBe(30);
   });
 
+  test.each([
+    [null, 20],
+    ['wildcard', 24],
+  ])('with 1 extra transfer already made and the chip %s, is %i', (chip, expectedPoints) => {
+    const state = { freeTransferCount: 1, madeTransferCount: 2 };
+    const [step] = evaluateSteps([createStep(10, [], chip)], state);
+
+    expect(calculateStepPoints(game, projections, step)).toBe(expectedPoints);
+  });
+
   test('is null for a gameweek without projections', () => {
     expect(calculateStepPoints(game, projections, evaluateSteps([])[2])).toBeNull();
   });

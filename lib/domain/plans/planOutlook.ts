@@ -4,6 +4,7 @@ import { rankPoints } from '@/lib/domain/projections/bestLineup';
 import { getExpectedPoints } from '@/lib/domain/projections/projections';
 import { calculateSquadPoints } from '@/lib/domain/projections/squadPoints';
 import { SQUAD_SIZE } from '@/lib/domain/squad/formation';
+import { calculateMadeTransfersPointsCost } from '@/lib/domain/squad/squadState';
 import type { GameIndex } from '@/types/game';
 import type { Player } from '@/types/player';
 import type { Projections } from '@/types/projection';
@@ -40,8 +41,8 @@ export function countBlanksAndDoubles(
 }
 
 /**
- * The expected points of the best lineup with the gameweek's chip, less the transfer cost. Null when
- * `projections` does not cover the gameweek.
+ * The expected points of the best lineup with the gameweek's chip, less the cost of its made and
+ * planned transfers. Null when `projections` does not cover the gameweek.
  */
 export function calculateStepPoints(
   game: GameIndex,
@@ -55,7 +56,9 @@ export function calculateStepPoints(
     position,
     expectedPoints: getExpectedPoints(projections, id, step.gameweek),
   }));
-  return calculateSquadPoints(rankPoints(candidates), step.chip) - step.transferPointsCost;
+  const pointsCost =
+    calculateMadeTransfersPointsCost(step.openingState, step.chip) + step.transferPointsCost;
+  return calculateSquadPoints(rankPoints(candidates), step.chip) - pointsCost;
 }
 
 /** The sum of `calculateStepPoints` over the gameweeks that `projections` covers. */

@@ -44,9 +44,11 @@ export function isAfterFreeHit({ playedChips, gameweek }: SquadState): boolean {
   return findPlayedChip(playedChips, gameweek - 1) === 'freehit';
 }
 
-/** The cost of the transfers that have been made for `state.gameweek`. No plan includes it. */
-export function calculateMadeTransfersPointsCost(state: SquadState): number {
-  const { freeTransferCount, madeTransferCount, activeChip: chip } = state;
+/** The cost of the transfers that have been made for the gameweek. A transfer `chip` cancels it. */
+export function calculateMadeTransfersPointsCost(
+  { freeTransferCount, madeTransferCount }: SquadState,
+  chip: ChipName | null,
+): number {
   return calculateTransferPointsCost(
     countRemainingFreeTransfers({ freeTransferCount, transferCount: 0, chip }),
     madeTransferCount,
