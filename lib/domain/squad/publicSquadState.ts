@@ -13,7 +13,7 @@ import {
 } from './sellPrice';
 import type { SquadMember, SquadState } from './squadState';
 
-interface PublicRecords {
+export interface PublicRecords {
   /** The picks of the last deadline. */
   latestPicks: EntryPicks;
   /** The picks of `getSquadGameweek(latestPicks)`. */
