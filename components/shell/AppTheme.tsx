@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -14,6 +15,7 @@ import { ThemeContext } from '@/hooks/useTheme';
 export function AppTheme({ children }: PropsWithChildren): ReactElement {
   const theme = THEMES[useColorSchemeName()];
   const isDark = theme.name === 'dark';
+  const systemBarStyle = isDark ? 'light' : 'dark';
   const { background } = theme.colors;
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -24,7 +26,8 @@ export function AppTheme({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={systemBarStyle} />
+      <NavigationBar style={systemBarStyle} />
       <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
     </ThemeContext>
   );
