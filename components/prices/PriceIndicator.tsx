@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { ProgressRing } from '@/components/ui/ProgressRing';
+import { PercentageRing } from '@/components/ui/PercentageRing';
 import { RADII, SIZES } from '@/constants/tokens';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getPriceTrend, isPriceLocked } from '@/lib/domain/prices/priceLists';
@@ -23,7 +23,7 @@ export function PriceIndicator({ prediction }: { prediction: PricePrediction }):
   }
   const { direction, progressPct } = getPriceTrend(prediction);
   return (
-    <ProgressRing
+    <PercentageRing
       progressPct={Math.min(progressPct, MAX_DISPLAYED_PCT)}
       tone={direction === 'up' ? 'primary' : 'error'}
     />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ProgressRing } from '@/components/ui/ProgressRing';
+import { PercentageRing } from '@/components/ui/PercentageRing';
 import { SheetList } from '@/components/ui/SheetList';
 import { SPACING } from '@/constants/tokens';
 import type { SearchStatus } from '@/hooks/suggestions/useSuggestions';
@@ -43,7 +43,7 @@ export function SearchOutcome({
           aria-valuenow={status.progressPct}
           style={styles.ring}
         >
-          <ProgressRing progressPct={status.progressPct} size={RING_SIZE} />
+          <PercentageRing progressPct={status.progressPct} size={RING_SIZE} />
         </View>
         <AppText variant="heading" role="heading" align="center">
           Finding your best plans

@@ -10,18 +10,18 @@ import { AppText } from './AppText';
 
 const STROKE_WIDTH = 4;
 
-interface ProgressRingProps {
+interface PercentageRingProps {
   /** The ring is full from 100; the label shows the unclamped value. */
   progressPct: number;
   tone?: Tone;
   size?: number;
 }
 
-export function ProgressRing({
+export function PercentageRing({
   progressPct,
   tone = 'primary',
   size = SIZES.row,
-}: ProgressRingProps): ReactElement {
+}: PercentageRingProps): ReactElement {
   const { colors, tones } = useTheme();
   const fontScale = useDenseFontScale();
   return (
