@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { UnknownLinkRedirect as default } from '@/components/shell/UnknownLinkRedirect';
