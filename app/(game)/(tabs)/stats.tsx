@@ -1,1 +1,1 @@
-export { StatsScreen as default } from '@/components/stats/StatsScreen';
+export { StatsTabScreen as default } from '@/components/stats/StatsTabScreen';

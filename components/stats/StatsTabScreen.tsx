@@ -17,7 +17,7 @@ const VIEW_OPTIONS: { value: StatsView; label: string }[] = [
   { value: 'prices', label: 'Prices' },
 ];
 
-export function StatsScreen(): ReactElement {
+export function StatsTabScreen(): ReactElement {
   const { currentGameweek } = useGame();
   const { view, selectView } = useStatsView();
   const header = (
