@@ -7,7 +7,7 @@ import { useUserStore } from '@/hooks/useUserStore';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/shell/ErrorScreen';
 
-export default function RootLayout(): ReactElement {
+export default function AppLayout(): ReactElement {
   const hasTeams = useUserStore('teams', ({ teams }) => teams.length > 0);
   return (
     <AppProviders>
