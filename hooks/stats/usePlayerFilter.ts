@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { filterPlayers, type PlayerFilter } from '@/lib/domain/players/playerFilter';
-import { buildSearchIndex, searchPlayers } from '@/lib/domain/players/playerSearch';
+import { buildSearchIndex, findPlayersByName } from '@/lib/domain/players/playerSearch';
 import type { Player } from '@/types/player';
 
 export interface PlayerCriteria extends PlayerFilter {
@@ -39,7 +39,7 @@ export function usePlayerFilter(
     [players, isSearching],
   );
   const searchedPlayers = useMemo(
-    () => (searchIndex ? searchPlayers(searchIndex, searchText) : players),
+    () => (searchIndex ? findPlayersByName(searchIndex, searchText) : players),
     [players, searchIndex, searchText],
   );
   const matchingPlayers = useMemo(

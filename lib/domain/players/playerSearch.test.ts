@@ -1,6 +1,6 @@
 import { createPlayer } from '@/dev/testing/records';
 
-import { buildSearchIndex, searchPlayers } from './playerSearch';
+import { buildSearchIndex, findPlayersByName } from './playerSearch';
 
 const INDEX = buildSearchIndex(
   [
@@ -19,7 +19,7 @@ const INDEX = buildSearchIndex(
 );
 
 function searchNames(query: string) {
-  return searchPlayers(INDEX, query).map(({ name }) => name);
+  return findPlayersByName(INDEX, query).map(({ name }) => name);
 }
 
 test.each([
@@ -30,7 +30,7 @@ test.each([
   ['lukasz', 'Fabiański'],
   ['ØDEGAARD', 'Ødegaard'],
   ['KADİOĞLU', 'F.Kadıoğlu'],
-])('searchPlayers ignores case and diacritics: %s finds %s', (query, expectedName) => {
+])('findPlayersByName ignores case and diacritics: %s finds %s', (query, expectedName) => {
   expect(searchNames(query)).toEqual([expectedName]);
 });
 
@@ -40,7 +40,7 @@ test.each([
   ['gibbs white', 'Gibbs-White'],
   ['vandijk', 'Virgil'],
   ['  saka ', 'Saka'],
-])('searchPlayers ignores spaces and punctuation: "%s" finds %s', (query, expectedName) => {
+])('findPlayersByName ignores spaces and punctuation: "%s" finds %s', (query, expectedName) => {
   expect(searchNames(query)).toEqual([expectedName]);
 });
 
@@ -56,26 +56,26 @@ test.each([
   ['skaa', 'Saka'],
   ['erling halaand', 'Haaland'],
   ['van dyk', 'Virgil'],
-])('searchPlayers corrects a typo: %s finds %s', (query, expectedName) => {
+])('findPlayersByName corrects a typo: %s finds %s', (query, expectedName) => {
   expect(searchNames(query)).toEqual([expectedName]);
 });
 
-test('searchPlayers matches the words of a query in any order', () => {
+test('findPlayersByName matches the words of a query in any order', () => {
   expect(searchNames('salah mo')).toEqual(['Salah']);
 });
 
-test('searchPlayers adds no similar names to an exact match', () => {
+test('findPlayersByName adds no similar names to an exact match', () => {
   expect(searchNames('sala')).toEqual(['Salah']);
 });
 
-test.each(['zzzzzz', '孫', '(*'])('searchPlayers finds nobody for %s', (query) => {
+test.each(['zzzzzz', '孫', '(*'])('findPlayersByName finds nobody for %s', (query) => {
   expect(searchNames(query)).toEqual([]);
 });
 
-test('searchPlayers returns every player for a blank query', () => {
+test('findPlayersByName returns every player for a blank query', () => {
   expect(searchNames(' ')).toHaveLength(INDEX.length);
 });
 
-test('searchPlayers corrects a second word that is another player’s name', () => {
+test('findPlayersByName corrects a second word that is another player’s name', () => {
   expect(searchNames('bukayo sala')).toEqual(['Saka']);
 });

@@ -67,7 +67,7 @@ function matchWord(records: PlayerSearchIndex, word: string, wordIndex: number):
 }
 
 /** The players whose name matches every word of `query`, in the order of `index`. */
-export function searchPlayers(index: PlayerSearchIndex, query: string): Player[] {
+export function findPlayersByName(index: PlayerSearchIndex, query: string): Player[] {
   return splitSearchWords(query)
     .reduce(matchWord, index)
     .map(({ player }) => player);
