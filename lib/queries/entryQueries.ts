@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import { getFailureKind } from '@/lib/api/apiError';
+import { compileSchema } from '@/lib/api/compileSchema';
 import type { GameApi } from '@/lib/api/gameApi';
 import { findGameweek, isGameweekConfirmed } from '@/lib/domain/game/gameweeks';
 import { arePicksFinal } from '@/lib/domain/scoring/gameweekScore';
@@ -33,6 +34,7 @@ export interface EntryQueries {
   getTransfersQuery: (season: number, entryId: number) => QueryDefinition<Transfer[]>;
 }
 
+const storedPicksSchema = compileSchema(entryPicksSchema);
 const transfersSchema = z.array(transferSchema);
 
 export function createEntryQueries(
@@ -79,7 +81,7 @@ export function createEntryQueries(
     getPicksQuery: (season, entryId, gameweek) =>
       defineSeasonQuery({
         key: ['picks', { season, entryId, gameweek }],
-        schema: entryPicksSchema,
+        schema: storedPicksSchema,
         fetchData: () => fetchPicks(entryId, gameweek),
         getStaleTimeMs: (picks) =>
           canPicksChange(season, gameweek, picks) ? LIVE_STALE_TIME_MS : Infinity,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ApiError } from '@/lib/api/apiError';
+import { compileSchema } from '@/lib/api/compileSchema';
 import type { GameApi } from '@/lib/api/gameApi';
 import type { ServerClock } from '@/lib/api/serverClock';
 import { findGameweek, isGameweekConfirmed } from '@/lib/domain/game/gameweeks';
@@ -36,6 +37,7 @@ export interface GameQueries {
   getPlayerMatchesQuery: (season: number, playerId: number) => QueryDefinition<PlayerMatch[]>;
 }
 
+const storedLiveSchema = compileSchema(liveRecordSchema);
 const seasonFixturesSchema = z.array(fixtureSchema);
 const playerMatchesSchema = z.array(playerMatchSchema);
 
@@ -158,7 +160,7 @@ export function createGameQueries(
     getLiveQuery: (season, gameweek) =>
       defineSeasonQuery({
         key: ['live', { season, gameweek }],
-        schema: liveRecordSchema,
+        schema: storedLiveSchema,
         fetchData: () => fetchLiveRecord(season, gameweek),
         getStaleTimeMs: ({ generatedAtMs, isConfirmed }) =>
           !isConfirmed && isConfirmationReported(season, gameweek)

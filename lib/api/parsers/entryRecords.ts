@@ -4,6 +4,7 @@ import { SQUAD_SIZE } from '@/lib/domain/squad/formation';
 import type { EntryGameweek, EntryHistory, EntryPicks, Transfer } from '@/types/entry';
 
 import { parseChipName, parseRank, parseTimestamp } from './fields';
+import { compileSchema } from '../compileSchema';
 
 const historyRowSchema = z.object({
   event: z.number(),
@@ -27,20 +28,22 @@ function mapEntryGameweek(row: z.infer<typeof historyRowSchema>): EntryGameweek 
   };
 }
 
-const picksResponseSchema = z.object({
-  active_chip: z.string().nullable(),
-  automatic_subs: z.array(z.object({ element_in: z.number(), element_out: z.number() })),
-  entry_history: historyRowSchema,
-  picks: z.array(
-    z.object({
-      element: z.number(),
-      position: z.number(),
-      multiplier: z.number(),
-      is_captain: z.boolean(),
-      is_vice_captain: z.boolean(),
-    }),
-  ),
-});
+const picksResponseSchema = compileSchema(
+  z.object({
+    active_chip: z.string().nullable(),
+    automatic_subs: z.array(z.object({ element_in: z.number(), element_out: z.number() })),
+    entry_history: historyRowSchema,
+    picks: z.array(
+      z.object({
+        element: z.number(),
+        position: z.number(),
+        multiplier: z.number(),
+        is_captain: z.boolean(),
+        is_vice_captain: z.boolean(),
+      }),
+    ),
+  }),
+);
 
 /** Maps `entry/{entryId}/event/{gameweek}/picks/`. */
 export function parseEntryPicks(body: unknown, entryId: number): EntryPicks {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { DetailedFixture, Fixture, FixturePlayerValue } from '@/types/fixture';
 
 import { parseOptionalTimestamp } from './fields';
+import { compileSchema } from '../compileSchema';
 
 const NEUTRAL_DIFFICULTY = 3;
 
@@ -29,7 +30,9 @@ const statRowSchema = z.object({
   a: sideValuesSchema,
 });
 const fixturesSchema = z.array(fixtureRowSchema);
-const detailedFixturesSchema = z.array(fixtureRowSchema.extend({ stats: z.array(statRowSchema) }));
+const detailedFixturesSchema = compileSchema(
+  z.array(fixtureRowSchema.extend({ stats: z.array(statRowSchema) })),
+);
 
 function mapFixture(row: z.infer<typeof fixtureRowSchema>): Fixture {
   return {

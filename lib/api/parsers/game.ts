@@ -4,38 +4,41 @@ import type { Game, GameweekStatus } from '@/types/game';
 
 import { parseChipName, parseTimestamp } from './fields';
 import { elementSchema, mapPlayer } from './player';
+import { compileSchema } from '../compileSchema';
 
-const bootstrapSchema = z.object({
-  total_players: z.number().nullish(),
-  events: z
-    .array(
-      z.object({
-        id: z.number(),
-        deadline_time: z.string(),
-        is_current: z.boolean(),
-        data_checked: z.boolean(),
-        average_entry_score: z.number().nullish(),
-      }),
-    )
-    .min(1),
-  teams: z
-    .array(
-      z.object({
-        id: z.number(),
-        name: z.string(),
-        short_name: z.string(),
-        strength: z.number().nullish(),
-      }),
-    )
-    .min(1),
-  elements: z.array(elementSchema).min(1),
-  chips: z.array(z.object({ name: z.string(), start_event: z.number(), stop_event: z.number() })),
-  game_config: z
-    .object({
-      settings: z.object({ price_change_deadlines: z.array(z.string()).nullish() }).nullish(),
-    })
-    .nullish(),
-});
+const bootstrapSchema = compileSchema(
+  z.object({
+    total_players: z.number().nullish(),
+    events: z
+      .array(
+        z.object({
+          id: z.number(),
+          deadline_time: z.string(),
+          is_current: z.boolean(),
+          data_checked: z.boolean(),
+          average_entry_score: z.number().nullish(),
+        }),
+      )
+      .min(1),
+    teams: z
+      .array(
+        z.object({
+          id: z.number(),
+          name: z.string(),
+          short_name: z.string(),
+          strength: z.number().nullish(),
+        }),
+      )
+      .min(1),
+    elements: z.array(elementSchema).min(1),
+    chips: z.array(z.object({ name: z.string(), start_event: z.number(), stop_event: z.number() })),
+    game_config: z
+      .object({
+        settings: z.object({ price_change_deadlines: z.array(z.string()).nullish() }).nullish(),
+      })
+      .nullish(),
+  }),
+);
 
 /** Maps `bootstrap-static/`. */
 export function parseGame(body: unknown, generatedAtMs: number): Game {

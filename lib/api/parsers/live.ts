@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { LiveGameweek, LiveStat, PlayerMatch, PointsKind, PointsLine } from '@/types/live';
 
+import { compileSchema } from '../compileSchema';
+
 const liveElementSchema = z.object({
   id: z.number(),
   stats: z.object({
@@ -15,7 +17,7 @@ const liveElementSchema = z.object({
     }),
   ),
 });
-const liveSchema = z.object({ elements: z.array(liveElementSchema) });
+const liveSchema = compileSchema(z.object({ elements: z.array(liveElementSchema) }));
 
 const POINTS_KINDS = new Map<string, PointsKind>([
   ['minutes', 'minutes'],
