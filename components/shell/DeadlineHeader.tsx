@@ -5,7 +5,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useGame } from '@/hooks/useGame';
 import { useNowMs } from '@/hooks/useNowMs';
 import { findNextGameweek } from '@/lib/domain/game/gameweeks';
-import { formatDuration } from '@/lib/format/times';
+import { formatCountdown } from '@/lib/format/times';
 import type { Gameweek } from '@/types/game';
 
 import { SettingsButton } from './SettingsButton';
@@ -14,7 +14,7 @@ function describeDeadline(gameweek: Gameweek | null, nowMs: number): string {
   if (!gameweek) return 'No more deadlines';
   const { id, deadlineMs } = gameweek;
   if (deadlineMs <= nowMs) return `GW ${id} deadline passed`;
-  return `GW ${id} deadline · ${format(deadlineMs, 'EEE HH:mm')} · ${formatDuration(deadlineMs - nowMs)}`;
+  return `GW ${id} deadline · ${format(deadlineMs, 'EEE HH:mm')} · ${formatCountdown(deadlineMs - nowMs)}`;
 }
 
 /** A tab's header with the next deadline and its countdown. */
