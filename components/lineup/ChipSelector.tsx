@@ -23,7 +23,7 @@ const CHIP_DESCRIPTIONS: Record<ChipName, string> = {
   freehit:
     'A new squad for one gameweek, after which yours returns. It’s played with your transfers and can’t be cancelled.',
 };
-const CHIP_ORDER: ChipName[] = ['bboost', '3xc', 'wildcard', 'freehit'];
+const DISPLAYED_CHIPS: ChipName[] = ['bboost', '3xc', 'wildcard', 'freehit'];
 
 /** A chip that cannot be chosen here opens a sheet that says why. */
 export function ChipSelector({
@@ -68,7 +68,7 @@ export function ChipSelector({
             onPress={() => editor.setChip(null)}
           />
         )}
-        {CHIP_ORDER.map(renderChip)}
+        {DISPLAYED_CHIPS.map(renderChip)}
       </ChipRow>
       {explainedChip && (
         <ChipSheet chip={explainedChip} editor={editor} onClose={() => setExplainedChip(null)} />
