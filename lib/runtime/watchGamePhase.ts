@@ -5,13 +5,13 @@ import type { CacheKey } from '@/lib/storage/cacheKey';
 import type { CoreRuntime } from './coreRuntime';
 import { readGameState } from './readGameState';
 
-interface GamePhase {
+interface GameweekPhase {
   season: number;
   gameweek: number;
   isConfirmed: boolean;
 }
 
-function readGamePhase(runtime: CoreRuntime): GamePhase | null {
+function readGamePhase(runtime: CoreRuntime): GameweekPhase | null {
   const state = readGameState(runtime);
   if (!state) return null;
   const current = state.game.currentGameweek;
@@ -25,7 +25,7 @@ function readGamePhase(runtime: CoreRuntime): GamePhase | null {
 /** Drops another season's records, and refreshes what a new gameweek or a confirmation outdates. */
 export function watchGamePhase(runtime: CoreRuntime): () => void {
   const { queryClient, serverData } = runtime;
-  let phase: GamePhase | null = null;
+  let phase: GameweekPhase | null = null;
 
   function updatePhase(updatedKind: string | null): void {
     const previous = phase;
