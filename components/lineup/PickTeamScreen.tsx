@@ -14,7 +14,7 @@ import { useClubSchedule } from '@/hooks/useClubSchedule';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useActiveTeam, useGame } from '@/hooks/useGame';
 import { useSeasonFixturesQuery } from '@/hooks/useGameQueries';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useOpenGameweekId } from '@/hooks/useOpenGameweekId';
 import { useRuntime } from '@/hooks/useRuntime';
 import { findNextGameweek } from '@/lib/domain/game/gameweeks';
 import { isAfterFreeHit } from '@/lib/domain/squad/squadState';
@@ -41,7 +41,7 @@ function TeamLineup(): ReactElement {
   const schedule = useClubSchedule();
   const editor = useLineupEditor(gameweek && state);
   const action = useManagerAction('lineup', (saved) => removeSavedEdits(runtime, team, saved));
-  const isLocked = useNowMs() >= (gameweek?.deadlineMs ?? 0);
+  const isLocked = useOpenGameweekId() !== gameweek?.id;
   const isEditable = !isLocked && !action.isRunning;
   const selection = useSwapSelection(isEditable ? editor : null);
   const { selectedPlayer } = selection;

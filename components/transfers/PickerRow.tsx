@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ClubFixtureCells } from '@/components/fixtures/ClubFixtureCells';
@@ -18,7 +18,7 @@ import { formatPrice } from '@/lib/format/numbers';
 import type { Player } from '@/types/player';
 
 import { CLUB_LIMIT_LABEL } from './describePlan';
-import type { PickerFigure } from './pickerSorts';
+import { getFigure, type PickerSort } from './pickerSorts';
 import { PlayerSummary } from './PlayerSummary';
 import { describeUpcomingFixtures } from './upcomingFixtures';
 
@@ -26,17 +26,20 @@ const FIGURE_WIDTH = 40;
 
 interface PickerRowProps {
   player: Player;
-  figure: PickerFigure;
+  sort: PickerSort;
+  /** Null while the projections are loading. */
+  expectedPoints: number | null;
   schedule: ClubSchedule | undefined;
   gameweekIds: readonly number[];
   isClubFull: boolean;
-  onPick: () => void;
+  onPick: (playerId: number) => void;
 }
 
 /** The shirt opens Player Detail; the rest of the row picks the player. */
-export function PickerRow({
+export const PickerRow = memo(function PickerRow({
   player,
-  figure,
+  sort,
+  expectedPoints,
   schedule,
   gameweekIds,
   isClubFull,
@@ -45,6 +48,7 @@ export function PickerRow({
   const game = useGame();
   const fontScale = useDenseFontScale();
   const club = getClub(game, player.clubId);
+  const figure = getFigure(sort, player, expectedPoints);
   const price = formatPrice(player.priceTenths);
   const accessibilityLabel = [
     `Pick ${player.name}`,
@@ -70,7 +74,7 @@ export function PickerRow({
       <Touchable
         accessibilityLabel={accessibilityLabel}
         disabled={isClubFull}
-        onPress={onPick}
+        onPress={() => onPick(player.id)}
         style={styles.player}
       >
         <PlayerSummary
@@ -99,7 +103,7 @@ export function PickerRow({
       </Touchable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -26,7 +26,7 @@ import type { Projections } from '@/types/projection';
 
 import { describeGameweekRange, describeShortfall } from './describePlan';
 import { PickerRow } from './PickerRow';
-import { getFigure, getSortValue, PICKER_SORTS, type PickerSort } from './pickerSorts';
+import { getSortValue, PICKER_SORTS, type PickerSort } from './pickerSorts';
 import { listFixtureGameweeks } from './upcomingFixtures';
 
 interface PlayerPickerProps {
@@ -56,7 +56,10 @@ export function PlayerPicker({
   const { criteria, matchingPlayers, updateCriteria } = usePlayerFilter(candidates, {
     maxPriceTenths: Math.max(0, budgetTenths),
   });
-  const fixtureGameweeks = listFixtureGameweeks(game, step.gameweek);
+  const fixtureGameweeks = useMemo(
+    () => listFixtureGameweeks(game, step.gameweek),
+    [game, step.gameweek],
+  );
   const pointsGameweeks = listOwnedGameweeks(step, projections?.gameweekIds ?? []);
 
   function sumExpectedPoints({ id }: Player): number | null {
@@ -119,11 +122,12 @@ export function PlayerPicker({
           <GroupedRow isFirst={index === 0} isLast={index === players.length - 1}>
             <PickerRow
               player={player}
-              figure={getFigure(sort, player, sumExpectedPoints(player))}
+              sort={sort}
+              expectedPoints={sumExpectedPoints(player)}
               schedule={schedule}
               gameweekIds={fixtureGameweeks}
               isClubFull={isClubFull(step.clubCounts, player.clubId)}
-              onPick={() => onPick(player.id)}
+              onPick={onPick}
             />
           </GroupedRow>
         )}

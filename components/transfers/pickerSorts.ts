@@ -9,7 +9,7 @@ export const PICKER_SORTS = [
 export type PickerSort = (typeof PICKER_SORTS)[number]['sort'];
 
 /** The number at the end of a picker row. */
-export interface PickerFigure {
+interface PickerFigure {
   text: string;
   spokenText: string | null;
   tone: Tone;

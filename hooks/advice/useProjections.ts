@@ -3,9 +3,8 @@ import { useCallback } from 'react';
 
 import { useGame } from '@/hooks/useGame';
 import { useSeasonFixturesQuery } from '@/hooks/useGameQueries';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useOpenGameweekId } from '@/hooks/useOpenGameweekId';
 import { useRuntime } from '@/hooks/useRuntime';
-import { listUpcomingGameweeks } from '@/lib/domain/game/gameweeks';
 import { listRecentGameweeks } from '@/lib/domain/projections/recentMinutes';
 import type { LiveGameweek } from '@/types/live';
 import type { Projections } from '@/types/projection';
@@ -25,7 +24,7 @@ export function useProjections(): Projections | undefined {
   const game = useGame();
   const { queries } = useRuntime();
   const { data: fixtures } = useSeasonFixturesQuery();
-  const firstGameweek = listUpcomingGameweeks(game, useNowMs())[0]?.id ?? Infinity;
+  const firstGameweek = useOpenGameweekId();
 
   const combine = useCallback(
     (results: UseQueryResult<LiveGameweek>[]): { projections?: Projections } => {

@@ -1,8 +1,9 @@
 import { useGame } from '@/hooks/useGame';
-import { useNowMs } from '@/hooks/useNowMs';
-import { listUpcomingGameweeks } from '@/lib/domain/game/gameweeks';
+import { useOpenGameweekId } from '@/hooks/useOpenGameweekId';
 
 /** The gameweeks whose deadline is still ahead, ascending. */
 export function useUpcomingGameweekIds(): number[] {
-  return listUpcomingGameweeks(useGame(), useNowMs()).map(({ id }) => id);
+  const { gameweeks } = useGame();
+  const openGameweekId = useOpenGameweekId();
+  return gameweeks.map(({ id }) => id).filter((id) => id >= openGameweekId);
 }

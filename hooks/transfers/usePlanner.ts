@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 
 import { useActiveTeam, useGame } from '@/hooks/useGame';
-import { useNowMs } from '@/hooks/useNowMs';
+import { useOpenGameweekId } from '@/hooks/useOpenGameweekId';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useUserStore } from '@/hooks/useUserStore';
-import { listUpcomingGameweeks } from '@/lib/domain/game/gameweeks';
 import { dropCompletedMoves } from '@/lib/domain/plans/completedMoves';
 import { evaluatePlan, type StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
 import { findActivePlan } from '@/lib/domain/plans/planCollection';
@@ -39,7 +38,7 @@ export function usePlanner(state: SquadState, transfers: readonly Transfer[]): P
   const runtime = useRuntime();
   const game = useGame();
   const team = useActiveTeam();
-  const openGameweek = listUpcomingGameweeks(game, useNowMs())[0]?.id ?? Infinity;
+  const openGameweek = useOpenGameweekId();
   const plan = useUserStore('plans', (collection) => findActivePlan(collection, team));
   const steps = useMemo(
     () => dropCompletedMoves(state, transfers, plan?.steps ?? []),
