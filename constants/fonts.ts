@@ -9,6 +9,9 @@ import type { FontSource } from 'expo-font';
 
 import { FONT_FAMILIES } from './typography';
 
+/** `FontAwesome6.font` lists nine families, and `Icon` draws only this one. */
+const ICON_FONT_FAMILY: string = FontAwesome6.getFontFamily('solid');
+
 /** The argument of `useFonts`. */
 export const FONT_SOURCES: Record<string, FontSource> = {
   [FONT_FAMILIES.headingBold]: BarlowCondensed_700Bold,
@@ -17,5 +20,5 @@ export const FONT_SOURCES: Record<string, FontSource> = {
   [FONT_FAMILIES.medium]: Inter_500Medium,
   [FONT_FAMILIES.semiBold]: Inter_600SemiBold,
   [FONT_FAMILIES.mono]: SpaceMono_700Bold,
-  ...FontAwesome6.font,
+  [ICON_FONT_FAMILY]: FontAwesome6.font[ICON_FONT_FAMILY],
 };
