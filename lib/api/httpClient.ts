@@ -3,7 +3,7 @@ import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiError, type ApiFailure } from './apiError';
 import type { ServerClock } from './serverClock';
 
-export const REQUEST_TIMEOUT_MS = 20_000;
+export const HTTP_TIMEOUT_MS = 20_000;
 /** About three times the largest real response, the bootstrap. */
 const MAX_RESPONSE_BYTES = 6_000_000;
 
@@ -61,7 +61,7 @@ function classifyFailure({ status, headers, data }: AxiosResponse<string>): ApiF
 export function createHttpClient({ baseUrl, headers, clock }: HttpClientOptions): HttpClient {
   const instance = create({
     baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: HTTP_TIMEOUT_MS,
     responseType: 'text',
     validateStatus: null,
     // React Native's default is true, and Android shares its cookie store with the sign-in WebView.

@@ -3,7 +3,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { Networking } from 'react-native';
 
-import { createHttpClient, REQUEST_TIMEOUT_MS } from './httpClient';
+import { createHttpClient, HTTP_TIMEOUT_MS } from './httpClient';
 import { createServerClock } from './serverClock';
 
 const mockStartFetch = jest.fn();
@@ -57,7 +57,7 @@ describe('a public request', () => {
   test('has the headers and the timeout of the client', async () => {
     expect(await captureNativeRequest()).toMatchObject({
       headers: { 'cache-control': 'no-cache', 'user-agent': 'Armband/1' },
-      timeoutMs: REQUEST_TIMEOUT_MS,
+      timeoutMs: HTTP_TIMEOUT_MS,
     });
   });
 

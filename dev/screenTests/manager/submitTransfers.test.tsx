@@ -8,7 +8,7 @@ import { renderApp } from '@/dev/testing/renderApp';
 import { overridePlayer } from '@/dev/testing/responseOverrides';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
 import { createStoreEntry } from '@/dev/testing/storedData';
-import { REQUEST_TIMEOUT_MS } from '@/lib/api/httpClient';
+import { HTTP_TIMEOUT_MS } from '@/lib/api/httpClient';
 
 import { DEADLINE_MS, listPostBodies, MY_TEAM_PATH, renderManagerApp } from './renderManagerApp';
 
@@ -192,7 +192,7 @@ test('a timeout after the service applied the transfer ends in the true outcome'
 
   await pressByLabel(CONFIRM_LABEL);
 
-  await screen.findByText('Transfers made', {}, { timeout: 2 * REQUEST_TIMEOUT_MS });
+  await screen.findByText('Transfers made', {}, { timeout: 2 * HTTP_TIMEOUT_MS });
   expect(listSubmissions()).toHaveLength(1);
 });
 
