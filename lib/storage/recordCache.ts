@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '@/services/services';
 import { cacheKeySchema, type CacheKey, type CacheKeyPredicate } from './cacheKey';
 import { parseJson } from './parseJson';
 
-const STORAGE_KEY_PREFIX = 'armband.cache.';
+const CACHE_KEY_PREFIX = 'armband.cache.';
 /** Android allows 6 MB in total, which must also hold the user's data and SQLite's overhead. */
 export const MAX_CACHE_SIZE = 3_000_000;
 /** Android cannot read a row of about 2 MB back. */
@@ -33,12 +33,12 @@ export interface RecordCache {
 }
 
 function getStorageKey(key: CacheKey): string {
-  return STORAGE_KEY_PREFIX + hashKey(key);
+  return CACHE_KEY_PREFIX + hashKey(key);
 }
 
 /** The stored text is the update time, a line break and the JSON. */
 function decodeRecord(storageKey: string, text: string): CachedRecord | null {
-  const key = parseJson(storageKey.slice(STORAGE_KEY_PREFIX.length), cacheKeySchema);
+  const key = parseJson(storageKey.slice(CACHE_KEY_PREFIX.length), cacheKeySchema);
   const separatorIndex = text.indexOf('\n');
   const updatedAtMs = Number(text.slice(0, separatorIndex));
   return key && updatedAtMs ? { key, updatedAtMs, json: text.slice(separatorIndex + 1) } : null;
@@ -96,7 +96,7 @@ export function createRecordCache(
 
   async function loadRecords(): Promise<void> {
     const storageKeys = (await storage.getAllKeys()).filter((key) =>
-      key.startsWith(STORAGE_KEY_PREFIX),
+      key.startsWith(CACHE_KEY_PREFIX),
     );
     if (storageKeys.length === 0) return;
     const rows = await storage.multiGet(storageKeys).catch(() => []);
