@@ -6,7 +6,7 @@ import { useUserStore } from '@/hooks/useUserStore';
 import { setKindEnabled } from '@/lib/matchDay/notifications';
 import type { NotificationKind, NotificationPermission } from '@/types/notification';
 
-interface NotificationSettings {
+interface NotificationSettingsState {
   enabledKinds: readonly NotificationKind[];
   /** The system does not let the app show notifications. */
   isBlocked: boolean;
@@ -14,7 +14,7 @@ interface NotificationSettings {
   changeKind: (kind: NotificationKind, isEnabled: boolean) => Promise<void>;
 }
 
-export function useNotificationSettings(): NotificationSettings {
+export function useNotificationSettings(): NotificationSettingsState {
   const runtime = useRuntime();
   const enabledKinds = useUserStore('notifications', (state) => state.enabledKinds);
   const [permission, setPermission] = useState<NotificationPermission | null>(null);
