@@ -1,13 +1,11 @@
 import type { TransferChip } from '@/lib/domain/squad/chips';
 import type { Suggestion } from '@/lib/domain/suggestions/suggestPlans';
-import { CHIP_LABELS } from '@/lib/format/labels';
+import { CHIP_LABELS, formatGameweekRange } from '@/lib/format/labels';
 import { formatCount } from '@/lib/format/numbers';
 
 /** "Estimates · GW 22–26" */
 export function formatEstimateOverline(gameweekIds: readonly number[]): string {
-  const [firstId, ...laterIds] = gameweekIds;
-  if (firstId === undefined) return 'Estimates';
-  return `Estimates · GW ${[firstId, ...laterIds.slice(-1)].join('–')}`;
+  return gameweekIds.length === 0 ? 'Estimates' : `Estimates · ${formatGameweekRange(gameweekIds)}`;
 }
 
 export function formatPlanName({ steps }: Suggestion): string {

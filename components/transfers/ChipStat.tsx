@@ -4,17 +4,17 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { Planner } from '@/hooks/transfers/usePlanner';
 import { useGame } from '@/hooks/useGame';
 import { findChipError, type StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
-import { CHIP_LABELS } from '@/lib/format/labels';
+import { CHIP_ABBREVIATIONS, CHIP_LABELS } from '@/lib/format/labels';
 import { CHIP_NAMES, type ChipName } from '@/types/game';
 
 import { CHIP_ERROR_LABELS } from './describePlan';
 import { StatButton } from './StatButton';
 
-const CHIP_DETAILS: Record<ChipName, { abbreviation: string; icon: string; effect: string }> = {
-  wildcard: { abbreviation: 'WC', icon: 'shuffle', effect: 'Every transfer is free' },
-  freehit: { abbreviation: 'FH', icon: 'bolt', effect: 'A new squad for one gameweek only' },
-  bboost: { abbreviation: 'BB', icon: 'couch', effect: 'The bench scores. Play it on Pick Team.' },
-  '3xc': { abbreviation: 'TC', icon: 'star', effect: 'Captain scores ×3. Play it on Pick Team.' },
+const CHIP_DETAILS: Record<ChipName, { icon: string; effect: string }> = {
+  wildcard: { icon: 'shuffle', effect: 'Every transfer is free' },
+  freehit: { icon: 'bolt', effect: 'A new squad for one gameweek only' },
+  bboost: { icon: 'couch', effect: 'The bench scores. Play it on Pick Team.' },
+  '3xc': { icon: 'star', effect: 'Captain scores ×3. Play it on Pick Team.' },
 };
 
 interface ChipStatProps {
@@ -44,7 +44,7 @@ export function ChipStat({ planner, step }: ChipStatProps): ReactElement {
     <>
       <StatButton
         label="Chip"
-        value={shownChip ? CHIP_DETAILS[shownChip].abbreviation : 'None'}
+        value={shownChip ? CHIP_ABBREVIATIONS[shownChip] : 'None'}
         accessibilityLabel={`Chip: ${shownChip ? CHIP_LABELS[shownChip] : 'none'}`}
         tone={chipError ? 'error' : shownChip ? 'primary' : 'default'}
         isDisabled={isSettled || planner.isLocked(gameweek)}

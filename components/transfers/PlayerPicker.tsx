@@ -19,12 +19,12 @@ import type { StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
 import { sortPlayers } from '@/lib/domain/players/playerSort';
 import { getExpectedPoints } from '@/lib/domain/projections/projections';
 import { isClubFull } from '@/lib/domain/squad/clubLimit';
-import { POSITION_LABELS } from '@/lib/format/labels';
+import { formatGameweekRange, POSITION_LABELS } from '@/lib/format/labels';
 import { formatPrice } from '@/lib/format/numbers';
 import type { Player } from '@/types/player';
 import type { Projections } from '@/types/projection';
 
-import { describeGameweekRange, describeShortfall } from './describePlan';
+import { describeShortfall } from './describePlan';
 import { PickerRow } from './PickerRow';
 import { getSortValue, PICKER_SORTS, type PickerSort } from './pickerSorts';
 import { listFixtureGameweeks } from './upcomingFixtures';
@@ -75,7 +75,7 @@ export function PlayerPicker({
   );
   const budgetText =
     budgetTenths < 0 ? describeShortfall(-budgetTenths) : `up to ${formatPrice(budgetTenths)}`;
-  const pointsText = projections && `Estimated points, ${describeGameweekRange(pointsGameweeks)}`;
+  const pointsText = projections && `Estimated points, ${formatGameweekRange(pointsGameweeks)}`;
 
   return (
     <Sheet

@@ -100,8 +100,3 @@ export function describeFixtureCounts({ blankCount, doubleCount }: FixtureCounts
   ];
   return parts.filter(Boolean).join(' · ') || 'All have one match';
 }
-
-/** "GW 22" or "GW 22–24". */
-export function describeGameweekRange(gameweekIds: readonly number[]): string {
-  return `GW ${[...new Set([gameweekIds[0], gameweekIds.at(-1)])].join('–')}`;
-}

@@ -8,6 +8,13 @@ export const CHIP_LABELS: Record<ChipName, string> = {
   '3xc': 'Triple Captain',
 };
 
+export const CHIP_ABBREVIATIONS: Record<ChipName, string> = {
+  wildcard: 'WC',
+  freehit: 'FH',
+  bboost: 'BB',
+  '3xc': 'TC',
+};
+
 export const POSITION_LABELS: Record<Position, string> = {
   GK: 'Goalkeeper',
   DEF: 'Defender',
@@ -24,4 +31,9 @@ export const ESTIMATE_NOTICE = 'Estimated – awaiting confirmation';
 
 export function formatGameweekOverline(gameweekId: number, isLive: boolean): string {
   return `Gameweek ${gameweekId}${isLive ? ' · Live' : ''}`;
+}
+
+/** "GW 22" or "GW 22–24". */
+export function formatGameweekRange(gameweekIds: readonly number[]): string {
+  return `GW ${[...new Set([gameweekIds[0], gameweekIds.at(-1)])].join('–')}`;
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { MessageCard } from '@/components/ui/MessageCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { compareTeams, listPicksToPlay } from '@/lib/domain/leagues/teamComparison';
 import { sumPoints } from '@/lib/domain/sums';
@@ -15,16 +14,6 @@ interface ComparisonSectionsProps {
   secondScore: GameweekScore;
   firstName: string;
   secondName: string;
-}
-
-function EmptySection({ message }: { message: string }): ReactElement {
-  return (
-    <Card>
-      <AppText variant="caption" tone="muted">
-        {message}
-      </AppText>
-    </Card>
-  );
 }
 
 export function ComparisonSections({
@@ -44,7 +33,7 @@ export function ComparisonSections({
       {firstOnly.length + secondOnly.length > 0 ? (
         <OpposedPickRows firstPicks={firstOnly} secondPicks={secondOnly} {...names} />
       ) : (
-        <EmptySection message="Both teams have the same players and captain." />
+        <MessageCard message="Both teams have the same players and captain." />
       )}
       <SectionHeader
         label="Shared picks"
@@ -53,7 +42,7 @@ export function ComparisonSections({
       {shared.length > 0 ? (
         <SharedPickRows picks={shared} />
       ) : (
-        <EmptySection message="No player counts the same for both teams." />
+        <MessageCard message="No player counts the same for both teams." />
       )}
       {firstToPlay.length + secondToPlay.length > 0 && (
         <>

@@ -11,17 +11,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/constants/themes';
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { CHIP_ABBREVIATIONS } from '@/lib/format/labels';
 import { formatInteger } from '@/lib/format/numbers';
 import type { ChipName } from '@/types/game';
 
 import { columnStyles } from './ColumnHeaders';
-
-const CHIP_ABBREVIATIONS: Record<ChipName, string> = {
-  wildcard: 'WC',
-  freehit: 'FH',
-  bboost: 'BB',
-  '3xc': 'TC',
-};
 
 /** Only primitives, so that a row re-renders only when its own figures change. */
 export interface TableRowContent {

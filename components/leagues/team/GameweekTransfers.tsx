@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { openPlayerDetail } from '@/components/shell/navigation';
 import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { MessageCard } from '@/components/ui/MessageCard';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
@@ -65,11 +65,11 @@ export function GameweekTransfers({ result, index }: GameweekTransfersProps): Re
       <SectionHeader label="Transfers this gameweek" />
       {isLoading && <SkeletonList rowCount={1} />}
       {!isLoading && !transfers?.length && (
-        <Card>
-          <AppText variant="caption" tone="muted">
-            {transfers ? 'No transfers.' : 'Couldn’t load the transfers. Pull down to try again.'}
-          </AppText>
-        </Card>
+        <MessageCard
+          message={
+            transfers ? 'No transfers.' : 'Couldn’t load the transfers. Pull down to try again.'
+          }
+        />
       )}
       {transfers && transfers.length > 0 && (
         <RowGroup>

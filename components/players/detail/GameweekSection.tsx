@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 
 import { SectionFallback } from '@/components/shell/SectionFallback';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { MessageCard } from '@/components/ui/MessageCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useGame } from '@/hooks/useGame';
@@ -48,13 +48,7 @@ function BreakdownCard({
   isConfirmed: boolean;
 }): ReactElement {
   if (lines.length === 0) {
-    return (
-      <Card>
-        <AppText variant="caption" tone="muted">
-          {describeAbsence(fixture)}
-        </AppText>
-      </Card>
-    );
+    return <MessageCard message={describeAbsence(fixture)} />;
   }
   const isBonusProvisional = bonus > 0 && !isConfirmed;
   return (
@@ -102,11 +96,7 @@ export function GameweekSection({
       <>
         <SectionHeader label={label} />
         {index ? (
-          <Card>
-            <AppText variant="caption" tone="muted">
-              No match this gameweek
-            </AppText>
-          </Card>
+          <MessageCard message="No match this gameweek" />
         ) : (
           <SectionFallback
             status={status}
