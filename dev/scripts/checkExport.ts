@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -12,6 +12,28 @@ const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e)\/|\.test\.tsx?$/;
 const ENTRY_SOURCE = '/index.ts';
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+const metadataSchema = z.object({
+  fileMetadata: z.record(
+    z.string(),
+    z.object({ bundle: z.string(), assets: z.array(z.object({ path: z.string() })) }),
+  ),
+});
+
+function printSizes(outputDirectory: string): void {
+  const metadataText = readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8');
+  const { fileMetadata } = metadataSchema.parse(JSON.parse(metadataText));
+  const formatTotalSize = (filePaths: string[]): string => {
+    const sizes = [...new Set(filePaths)].map(
+      (filePath) => statSync(path.join(outputDirectory, filePath)).size,
+    );
+    return `${(sizes.reduce((sum, size) => sum + size, 0) / 1e6).toFixed(2)} MB`;
+  };
+  for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
+    const assetSize = formatTotalSize(assets.map((asset) => asset.path));
+    console.log(`${platform}: bytecode ${formatTotalSize([bundle])}, assets ${assetSize}`);
+  }
+}
 
 function listBundledSources(outputDirectory: string, platform: string): string[] {
   const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
@@ -49,6 +71,7 @@ async function checkExport(): Promise<number> {
     for (const platform of PLATFORMS) {
       checkSources(platform, listBundledSources(outputDirectory, platform));
     }
+    printSizes(outputDirectory);
     return 0;
   } finally {
     rmSync(outputDirectory, { recursive: true });
