@@ -114,7 +114,7 @@ test("the gameweeks' expected points add up to the plan's", async () => {
   let sum = 0;
   for (const gameweek of [22, 23, 24, 25, 26]) {
     await pressByLabel(new RegExp(`^Gameweek ${gameweek}`));
-    sum += readNumber(/^Estimated ([\d.]+) pts/);
+    sum += readNumber(/^Est\. ([\d.]+) pts/);
   }
 
   expect(readNumber(/^Whole plan ([\d.]+)/)).toBeCloseTo(sum, 0);
