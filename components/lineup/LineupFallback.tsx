@@ -36,7 +36,7 @@ export function LineupFallback({
       <EmptyState
         icon="eye-slash"
         title="This squad is private"
-        message="A squad becomes public after its first deadline. Until then, only its manager can see it."
+        message="A squad becomes public shortly after each deadline. Until then, only its manager can see it."
         action={signedInTeam ? undefined : { label: 'Sign in', onPress: openSignIn }}
       />
     );

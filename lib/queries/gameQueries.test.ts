@@ -89,6 +89,27 @@ test('a live record from before the confirmation is stale at once', async () => 
   expect([provisionalLive.isConfirmed, finalLive.isConfirmed]).toEqual([false, true]);
 });
 
+describe('a live response without players', () => {
+  beforeEach(() => {
+    getServer().overrideResponse(`event/${GAMEWEEK}/live/`, () => ({ elements: [] }));
+  });
+
+  test('is accepted before the first kick-off', async () => {
+    getServer().setMoment('beforeKickoff');
+    await fetchGame();
+
+    await expect(fetchLiveIfStale()).resolves.toMatchObject({ stats: [] });
+  });
+
+  test('is an invalid response afterwards', async () => {
+    await fetchGame();
+
+    await expect(fetchLiveIfStale()).rejects.toMatchObject({
+      failure: { kind: 'invalidResponse' },
+    });
+  });
+});
+
 test('a record stored while the device clock was ahead is stale', async () => {
   const { serverData, recordCache, queries, api } = runtime;
   const query = queries.getGameQuery();

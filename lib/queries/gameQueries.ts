@@ -4,7 +4,11 @@ import { ApiError } from '@/lib/api/apiError';
 import { compileSchema } from '@/lib/api/compileSchema';
 import type { GameApi } from '@/lib/api/gameApi';
 import type { ServerClock } from '@/lib/api/serverClock';
-import { findGameweek, isGameweekConfirmed } from '@/lib/domain/game/gameweeks';
+import {
+  findGameweek,
+  isGameweekConfirmed,
+  isLiveMissingPlayers,
+} from '@/lib/domain/game/gameweeks';
 import { isOlderFixtures, isOlderGame, isOlderLive } from '@/lib/domain/game/responseOrder';
 import {
   fixtureSchema,
@@ -125,6 +129,13 @@ export function createGameQueries(
 
   async function fetchLiveRecord(season: number, gameweek: number): Promise<LiveRecord> {
     const live = await api.fetchLiveGameweek(gameweek);
+    const game = serverData.read(gameQuery);
+    if (game && isLiveMissingPlayers(live, game)) {
+      throw new ApiError(
+        { kind: 'invalidResponse' },
+        `Live response for gameweek=${gameweek} lists no players`,
+      );
+    }
     const record = { ...live, isConfirmed: isConfirmationReported(season, gameweek) };
     return selectNewer(queries.getLiveQuery(season, gameweek), record, isOlderLive);
   }

@@ -1,6 +1,10 @@
+import { MINUTE_MS } from '@/constants/time';
 import type { GameweekFixtures } from '@/types/fixture';
 import type { Game, Gameweek, GameweekStatus } from '@/types/game';
-import type { LiveRecord } from '@/types/live';
+import type { LiveGameweek, LiveRecord } from '@/types/live';
+
+/** From a deadline to the first kick-off. Maintenance has ended by then. */
+export const DEADLINE_TO_KICKOFF_MS = 90 * MINUTE_MS;
 
 export function findGameweek(game: Game, gameweekId: number): Gameweek | null {
   return game.gameweeks.find(({ id }) => id === gameweekId) ?? null;
@@ -32,4 +36,10 @@ export function areScoresConfirmed(
 ): boolean {
   if (!live || !gameweekFixtures) return false;
   return live.isConfirmed && gameweekFixtures.fixtures.every(({ isConfirmed }) => isConfirmed);
+}
+
+/** A live response can be empty before the first kick-off. Later it would score every player 0. */
+export function isLiveMissingPlayers(live: LiveGameweek, game: Game): boolean {
+  const deadlineMs = findGameweek(game, live.gameweek)?.deadlineMs ?? Infinity;
+  return live.stats.length === 0 && live.generatedAtMs > deadlineMs + DEADLINE_TO_KICKOFF_MS;
 }

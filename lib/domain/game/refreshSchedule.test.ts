@@ -48,6 +48,12 @@ describe('listAwaitedData', () => {
     expect(listAwaitedData({ ...betweenMatchDays, status }, nextDayMs)).toEqual(['game']);
   });
 
+  test('includes the bootstrap long after a deadline that the status does not report', () => {
+    const nowMs = FIRST_DEADLINE_MS + WEEK_MS + 2 * HOUR_MS;
+
+    expect(listAwaitedData(betweenMatchDays, nowMs)).toContain('game');
+  });
+
   test('includes the bootstrap after a price change', () => {
     const game = createGame({ priceChangeTimesMs: [nextDayMs] });
 

@@ -3,7 +3,7 @@ import type { Fixture } from '@/types/fixture';
 import type { GameIndex, GameweekStatus } from '@/types/game';
 
 import { isFixtureLive } from './fixtureState';
-import { findNextGameweek, isGameweekConfirmed } from './gameweeks';
+import { DEADLINE_TO_KICKOFF_MS, findNextGameweek, isGameweekConfirmed } from './gameweeks';
 
 /** Covers a delayed kick-off, and the minutes by which points lag behind the final whistle. */
 const MATCH_WINDOW_MS = 3 * HOUR_MS;
@@ -36,7 +36,10 @@ function isGameOutdated({ game, status }: GameState, nowMs: number): boolean {
   const hasNewPrices = game.priceChangeTimesMs.some(
     (timeMs) => timeMs <= nowMs && game.generatedAtMs < timeMs + PRICE_UPDATE_WINDOW_MS,
   );
-  return hasNewGameweek || hasNewPrices;
+  const nextDeadlineMs = findNextGameweek(game)?.deadlineMs ?? Infinity;
+  // `event-status/` can fail, or stay stale, while the bootstrap has moved on.
+  const isNewGameweekOverdue = nextDeadlineMs + DEADLINE_TO_KICKOFF_MS <= nowMs;
+  return hasNewGameweek || hasNewPrices || isNewGameweekOverdue;
 }
 
 /** What is expected to change soon while no match is live. */
