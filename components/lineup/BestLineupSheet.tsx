@@ -1,6 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { DataFallback } from '@/components/shell/DataFallback';
+import { openPlayerDetail } from '@/components/shell/navigation';
 import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -37,6 +39,7 @@ export function BestLineupSheet({
   onClose: () => void;
 }): ReactElement {
   const game = useGame();
+  const isFocused = useIsFocused();
   const projections = useProjections();
   const status = useDataStatus([useSeasonFixturesQuery()]);
   const { gameweek } = editor.state;
@@ -52,7 +55,7 @@ export function BestLineupSheet({
 
   return (
     <Sheet
-      isOpen
+      isOpen={isFocused}
       onClose={onClose}
       overline={`Gameweek ${gameweek} estimate`}
       title="Best XI"
@@ -88,6 +91,8 @@ function AdviceSummary({
         key={`${label}-${player.id}`}
         title={player.name}
         accessibilityLabel={`${player.name}, ${label}, ${formatDecimal(getPoints(player.id), 1)} expected points`}
+        hasChevron={false}
+        onPress={() => openPlayerDetail(player.id)}
         leading={<PlayerShirt player={player} size={SIZES.shirtSmall} />}
         trailing={
           <>

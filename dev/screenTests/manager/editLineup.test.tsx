@@ -151,6 +151,15 @@ test('Best XI becomes an unsaved edit', async () => {
   expect(getServer().findRequests(MY_TEAM_PATH, 'POST')).toEqual([]);
 });
 
+test('a row of Best XI opens Player Detail', async () => {
+  await renderApp(getServer(), { path });
+  await pressByLabel('Best XI');
+
+  await pressByLabel(/^Afolabi, Captain, /);
+
+  expect(await screen.findByLabelText('Add to plan')).toBeOnTheScreen();
+});
+
 test('the deadline check leads with a doubtful captain', async () => {
   overridePlayer(getServer(), 520, { status: 'd', chance_of_playing_next_round: 50 });
 
