@@ -33,4 +33,9 @@ async function printReport(): Promise<number> {
   return 0;
 }
 
+// A reader such as `head` closes the pipe before the last row.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 runCommand(printReport);

@@ -85,6 +85,15 @@ test('a card without minutes counts as having played', async () => {
   expect(live.stats[0].hasPlayed).toBe(true);
 });
 
+test('an invalid response names the field', async () => {
+  getServer().overrideResponse('entry/1001/event/21/picks/', (body) => ({
+    ...body,
+    entry_history: { ...body.entry_history, event: 'N/A' },
+  }));
+
+  await expect(createApi().fetchEntryPicks(1001, 21)).rejects.toThrow('at entry_history.event');
+});
+
 test('picks with 14 rows are rejected', async () => {
   getServer().overrideResponse('entry/1001/event/21/picks/', (body) => ({
     ...body,

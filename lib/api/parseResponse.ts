@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { ApiError } from './apiError';
 import type { HttpResponse } from './httpClient';
 
@@ -12,6 +14,7 @@ export function parseResponse<Result>(
   try {
     return parseBody(JSON.parse(response.bodyText), response.generatedAtMs);
   } catch (error) {
-    throw new ApiError({ kind: 'invalidResponse' }, `Invalid response for path=${path}: ${error}`);
+    const reason = error instanceof z.ZodError ? z.prettifyError(error) : error;
+    throw new ApiError({ kind: 'invalidResponse' }, `Invalid response for path=${path}: ${reason}`);
   }
 }
