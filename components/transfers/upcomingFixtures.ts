@@ -1,16 +1,14 @@
 import { describeFixtures } from '@/components/fixtures/describeFixtures';
 import { describeDifficulties } from '@/components/ui/DifficultyCell';
 import { listClubFixtures, type ClubSchedule } from '@/lib/domain/fixtures/clubSchedule';
+import { listGameweekIds } from '@/lib/domain/game/gameweeks';
 import type { GameIndex } from '@/types/game';
 
 const FIXTURE_COLUMN_COUNT = 3;
 
 /** The gameweeks of a player row's fixture cells. */
 export function listFixtureGameweeks(game: GameIndex, firstGameweek: number): number[] {
-  return game.gameweeks
-    .map(({ id }) => id)
-    .filter((id) => id >= firstGameweek)
-    .slice(0, FIXTURE_COLUMN_COUNT);
+  return listGameweekIds(game, firstGameweek, FIXTURE_COLUMN_COUNT);
 }
 
 /** The fixture cells as text, for a row that a screen reader reads as one sentence. */

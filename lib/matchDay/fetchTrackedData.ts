@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@/constants/time';
-import { findNextGameweek } from '@/lib/domain/game/gameweeks';
+import { hasNextDeadlinePassed } from '@/lib/domain/game/gameweeks';
 import { isPollingDue, listAwaitedData } from '@/lib/domain/game/refreshSchedule';
 import type { QueryDefinition } from '@/lib/queries/serverData';
 import type { CoreRuntime } from '@/lib/runtime/coreRuntime';
@@ -13,8 +13,7 @@ const MAX_GAME_AGE_MS = HOUR_MS;
 
 function isGameDue(game: Game | undefined, nowMs: number): boolean {
   if (!game) return true;
-  const hasDeadlinePassed = (findNextGameweek(game)?.deadlineMs ?? Infinity) <= nowMs;
-  return hasDeadlinePassed || nowMs - game.generatedAtMs > MAX_GAME_AGE_MS;
+  return hasNextDeadlinePassed(game, nowMs) || nowMs - game.generatedAtMs > MAX_GAME_AGE_MS;
 }
 
 /** Lets every request finish before a failure is thrown, so none outlives the background run. */

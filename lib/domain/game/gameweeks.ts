@@ -21,6 +21,19 @@ export function findNextGameweek(game: Game): Gameweek | null {
   return listUpcomingGameweeks(game, -Infinity)[0] ?? null;
 }
 
+/** True from a deadline until the bootstrap names the new gameweek as current. */
+export function hasNextDeadlinePassed(game: Game, nowMs: number): boolean {
+  return (findNextGameweek(game)?.deadlineMs ?? Infinity) <= nowMs;
+}
+
+/** Up to `maxCount` ids from `firstId`, ascending. */
+export function listGameweekIds(game: Game, firstId: number, maxCount: number): number[] {
+  return game.gameweeks
+    .map(({ id }) => id)
+    .filter((id) => id >= firstId)
+    .slice(0, maxCount);
+}
+
 /** Whether the gameweek's figures are final. A non-zero bonus is not confirmation. */
 export function isGameweekConfirmed(
   gameweek: Gameweek,

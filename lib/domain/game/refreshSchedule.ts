@@ -3,7 +3,12 @@ import type { Fixture } from '@/types/fixture';
 import type { GameIndex, GameweekStatus } from '@/types/game';
 
 import { isFixtureLive } from './fixtureState';
-import { DEADLINE_TO_KICKOFF_MS, findNextGameweek, isGameweekConfirmed } from './gameweeks';
+import {
+  DEADLINE_TO_KICKOFF_MS,
+  findNextGameweek,
+  hasNextDeadlinePassed,
+  isGameweekConfirmed,
+} from './gameweeks';
 
 /** Covers a delayed kick-off, and the minutes by which points lag behind the final whistle. */
 const MATCH_WINDOW_MS = 3 * HOUR_MS;
@@ -49,11 +54,10 @@ export function listAwaitedData(state: GameState, nowMs: number): AwaitedData[] 
   const isConfirmed = current !== null && isGameweekConfirmed(current, status);
   const isConfirmationDue =
     current !== null && !isConfirmed && fixtures.every(({ hasEnded }) => hasEnded);
-  const hasDeadlinePassed = (findNextGameweek(game)?.deadlineMs ?? Infinity) <= nowMs;
 
   const awaitedData: AwaitedData[] = [];
   if (isGameOutdated(state, nowMs)) awaitedData.push('game');
-  if (isConfirmationDue || hasDeadlinePassed) awaitedData.push('status');
+  if (isConfirmationDue || hasNextDeadlinePassed(game, nowMs)) awaitedData.push('status');
   // A cache can still hold the provisional copy when confirmation is first reported.
   const hasProvisionalCopy = isConfirmed && fixtures.some((fixture) => !fixture.isConfirmed);
   if (hasProvisionalCopy || fixtures.some((fixture) => isInMatchWindow(fixture, nowMs)))

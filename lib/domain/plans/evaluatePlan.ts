@@ -1,3 +1,4 @@
+import { listGameweekIds } from '@/lib/domain/game/gameweeks';
 import {
   findChipRestriction,
   listAvailableChips,
@@ -125,11 +126,8 @@ export function evaluatePlan(
   state: SquadState,
   steps: readonly PlanStep[],
 ): StepEvaluation[] {
-  const gameweeks = game.gameweeks
-    .filter(({ id }) => id >= state.gameweek)
-    .slice(0, PLAN_GAMEWEEK_COUNT);
   const evaluations: StepEvaluation[] = [];
-  for (const { id } of gameweeks) {
+  for (const id of listGameweekIds(game, state.gameweek, PLAN_GAMEWEEK_COUNT)) {
     const previous = evaluations.at(-1);
     const openingState = previous ? getFollowingState(game, previous) : state;
     evaluations.push(evaluateStep(game, openingState, getStep(steps, id)));

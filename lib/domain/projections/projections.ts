@@ -1,4 +1,4 @@
-import { findNextGameweek } from '@/lib/domain/game/gameweeks';
+import { findNextGameweek, listGameweekIds } from '@/lib/domain/game/gameweeks';
 import type { Fixture } from '@/types/fixture';
 import type { Game } from '@/types/game';
 import type { LiveGameweek } from '@/types/live';
@@ -29,7 +29,7 @@ import { calculatePlayerRates } from './playerRates';
 import { collectRecentMinutes } from './recentMinutes';
 import { calculateAppearance, calculateSelections, type Selection } from './selection';
 
-export const PROJECTED_GAMEWEEK_COUNT = 5;
+const PROJECTED_GAMEWEEK_COUNT = 5;
 
 export interface ProjectionInputs {
   game: Game;
@@ -41,7 +41,7 @@ export interface ProjectionInputs {
   firstGameweek: number;
 }
 
-interface ClubFixture {
+interface FixtureForecast {
   clubId: number;
   kickoffMs: number;
   side: SideForecast;
@@ -51,10 +51,13 @@ interface ClubGameweek {
   gameweek: number;
   /** The gameweeks since the one that the players' flags refer to. */
   flagOffset: number;
-  fixtures: ClubFixture[];
+  fixtures: FixtureForecast[];
 }
 
-function listClubFixtures(fixture: Fixture, ratings: Map<number, ClubRating>): ClubFixture[] {
+function listFixtureForecasts(
+  fixture: Fixture,
+  ratings: Map<number, ClubRating>,
+): FixtureForecast[] {
   const { homeGoals, awayGoals } = calculateFixtureGoals(fixture, ratings, PARAMETERS);
   const kickoffMs = fixture.kickoffMs ?? 0;
   return [
@@ -75,7 +78,7 @@ function buildSchedules(
     flagOffset: gameweek - flagGameweek,
     fixtures: fixtures
       .filter((fixture) => fixture.gameweek === gameweek)
-      .flatMap((fixture) => listClubFixtures(fixture, ratings)),
+      .flatMap((fixture) => listFixtureForecasts(fixture, ratings)),
   }));
   const clubIds = new Set(game.players.map(({ clubId }) => clubId));
   return new Map(
@@ -122,10 +125,7 @@ function projectPlayer(
 /** Expected points of every player in each of the next `PROJECTED_GAMEWEEK_COUNT` gameweeks. */
 export function calculateProjections(inputs: ProjectionInputs): Projections {
   const { game, fixtures, liveGameweeks, firstGameweek } = inputs;
-  const gameweekIds = game.gameweeks
-    .map(({ id }) => id)
-    .filter((id) => id >= firstGameweek)
-    .slice(0, PROJECTED_GAMEWEEK_COUNT);
+  const gameweekIds = listGameweekIds(game, firstGameweek, PROJECTED_GAMEWEEK_COUNT);
   const ratingsByClubId = calculateClubRatings(game.players, PARAMETERS);
   const schedules = buildSchedules(inputs, gameweekIds, ratingsByClubId);
   const recentMinutes = collectRecentMinutes(liveGameweeks, fixtures);
