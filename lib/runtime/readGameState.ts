@@ -1,10 +1,10 @@
-import type { GameState } from '@/lib/domain/game/refreshSchedule';
+import type { CurrentGameState } from '@/lib/domain/game/refreshSchedule';
 import { getGameIndex } from '@/lib/queries/derivedData';
 
 import type { CoreRuntime } from './coreRuntime';
 
 /** The cached state of the game; null until the bootstrap has loaded. */
-export function readGameState({ serverData, queries }: CoreRuntime): GameState | null {
+export function readGameState({ serverData, queries }: CoreRuntime): CurrentGameState | null {
   const storedGame = serverData.read(queries.getGameQuery());
   if (!storedGame) return null;
 

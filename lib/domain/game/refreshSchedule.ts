@@ -15,7 +15,7 @@ const MATCH_WINDOW_MS = 3 * HOUR_MS;
 /** New prices reach the bootstrap some minutes after the price change. */
 const PRICE_UPDATE_WINDOW_MS = 30 * MINUTE_MS;
 
-export interface GameState {
+export interface CurrentGameState {
   game: GameIndex;
   status: GameweekStatus | undefined;
   /** The fixtures of the current gameweek. */
@@ -35,7 +35,7 @@ export function isPollingDue(fixtures: readonly Fixture[], nowMs: number): boole
   );
 }
 
-function isGameOutdated({ game, status }: GameState, nowMs: number): boolean {
+function isGameOutdated({ game, status }: CurrentGameState, nowMs: number): boolean {
   const current = game.currentGameweek;
   const hasNewGameweek = (status?.gameweek ?? 0) > (current?.id ?? 0);
   const hasNewPrices = game.priceChangeTimesMs.some(
@@ -48,7 +48,7 @@ function isGameOutdated({ game, status }: GameState, nowMs: number): boolean {
 }
 
 /** What is expected to change soon while no match is live. */
-export function listAwaitedData(state: GameState, nowMs: number): AwaitedData[] {
+export function listAwaitedData(state: CurrentGameState, nowMs: number): AwaitedData[] {
   const { game, status, fixtures } = state;
   const current = game.currentGameweek;
   const isConfirmed = current !== null && isGameweekConfirmed(current, status);
