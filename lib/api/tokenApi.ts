@@ -67,6 +67,6 @@ export function isGrantRefused(error: unknown): boolean {
   return (
     error instanceof ApiError &&
     'status' in error.failure &&
-    [400, 401].includes(error.failure.status)
+    (error.failure.status === 400 || error.failure.status === 401)
   );
 }
