@@ -2,8 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 
 import { TableFooter } from '@/components/leagues/table/TableFooter';
 import { ListRow } from '@/components/ui/ListRow';
-import { SAMPLE_LEAGUE_IDS } from '@/dev/sampleSeason/sampleIds';
 import { getSampleJson } from '@/dev/sampleSeason/getSampleResponse';
+import { SAMPLE_LEAGUE_IDS } from '@/dev/sampleSeason/sampleIds';
 import { mockViewLayout } from '@/dev/testing/mockViewLayout';
 import { pressByLabel } from '@/dev/testing/press';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
