@@ -1,3 +1,5 @@
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
+
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -53,7 +55,8 @@ export async function renderApp(
       <ExpoRoot context={getMockContext('./app')} location={path} />
     </RuntimeContext>,
   );
-  await act(() => runtime.restore().catch(() => {}));
+  // Startup reads only memory here, so it has ended, or failed, by the next macrotask.
+  await act(() => waitForImmediate());
 
   async function waitUntilIdle(): Promise<void> {
     // A response can mount a screen that makes further requests, so idleness must last two checks.

@@ -11,7 +11,7 @@ interface DataScreen {
 }
 
 /** Every screen and view that shows data of the game service. */
-export const DATA_SCREENS: DataScreen[] = [
+const DATA_SCREENS: DataScreen[] = [
   { name: 'Live', path: '/?view=pitch', content: /^Live 63$/m },
   { name: 'Matches', path: '/?view=matches', content: /^Man City v Everton, 3 – 0/m },
   { name: 'Feed', path: '/?view=feed', content: /^Newest first$/m },
@@ -33,6 +33,8 @@ export const DATA_SCREENS: DataScreen[] = [
   { name: 'Player comparison', path: '/compare-players?ids=16,495', content: /Guéhi/ },
 ];
 
+/** Tabs stay mounted once opened. */
+export const TAB_PATHS = ['/', '/pick-team', '/transfers', '/stats', '/leagues/9001'];
 /** A loading placeholder, the error screen, or a value that was not computed. */
 export const DEFECT_PATTERN = /loading$|Something went wrong|\bNaN\b|\bundefined\b/im;
 /** For a test that opens every screen. */

@@ -229,6 +229,8 @@ test('an outcome that is still unknown in the next gameweek stops blocking', asy
   const app = await loseOutcome();
   getServer().setMoment('doubleGameweekLive');
   await act(() => app.runtime.serverData.fetchFresh(app.runtime.queries.getGameQuery()));
+  // A restart during the token refresh would lose the rotated token.
+  await app.waitUntilIdle();
   await app.restart(path);
 
   await pressByLabel('Check');
