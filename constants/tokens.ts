@@ -1,6 +1,6 @@
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
+export const GAPS = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 
-export const SCREEN_MARGIN = SPACING.lg;
+export const SCREEN_MARGIN = GAPS.lg;
 
 export const RADII = { xs: 6, sm: 8, md: 12, card: 16, sheet: 20, pill: 999 } as const;
 

@@ -1,4 +1,4 @@
-import { THEMES } from '@/constants/themes';
+import { COLOR_THEMES } from '@/constants/colorThemes';
 import { SIZES } from '@/constants/tokens';
 import { SAMPLE_ENTRY_IDS } from '@/dev/sampleSeason/sampleIds';
 
@@ -23,7 +23,7 @@ test.each(['dark', 'light'] as const)(
         ...(await page.evaluate(listControlViolations, SIZES.touchTarget)),
         ...(await page.evaluate(listContrastViolations, {
           minRatio: MIN_CONTRAST_RATIO,
-          pageHexColor: THEMES[appearance].colors.backgroundEnd,
+          pageHexColor: COLOR_THEMES[appearance].colors.backgroundEnd,
         })),
       ];
       violations.push(...screenViolations.map((violation) => `${screenName}: ${violation}`));

@@ -1,6 +1,6 @@
 import type { ColorProp } from 'react-native-android-widget';
 
-import { THEMES, type Theme } from '@/constants/themes';
+import { COLOR_THEMES, type ColorTheme } from '@/constants/colorThemes';
 
 /** Equals the widget's `name` in both plugin configurations of app.json. */
 export const WIDGET_NAME = 'LivePoints';
@@ -23,11 +23,11 @@ interface WidgetMetrics {
 }
 
 export interface WidgetStyle {
-  colors: Record<Theme['name'], WidgetColors>;
+  colors: Record<ColorTheme['name'], WidgetColors>;
   metrics: Record<WidgetSize, WidgetMetrics>;
 }
 
-function selectColors({ colors }: Theme): WidgetColors {
+function selectColors({ colors }: ColorTheme): WidgetColors {
   return {
     background: colors.surfaceRaised,
     text: colors.onSurface,
@@ -40,7 +40,7 @@ function selectColors({ colors }: Theme): WidgetColors {
 
 /** A widget follows the phone's colour scheme and uses the system font. */
 export const WIDGET_STYLE: WidgetStyle = {
-  colors: { dark: selectColors(THEMES.dark), light: selectColors(THEMES.light) },
+  colors: { dark: selectColors(COLOR_THEMES.dark), light: selectColors(COLOR_THEMES.light) },
   metrics: {
     small: {
       pointsSize: 38,

@@ -6,12 +6,12 @@ import { navigateBack } from '@/components/shell/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NoticeBar } from '@/components/ui/NoticeBar';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
 import { useSignIn } from '@/hooks/account/useSignIn';
+import { createThemedStyles, useColorTheme } from '@/hooks/useColorTheme';
 import { useRuntime } from '@/hooks/useRuntime';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import { SIGN_IN_PROBLEMS } from './signInProblems';
 
@@ -20,7 +20,7 @@ export function SignInScreen(): ReactElement {
   return (
     <ScreenShell
       body="fixed"
-      header={<ScreenHeader overline="Official account" title="Sign in" onBack={navigateBack} />}
+      header={<TitleBar overline="Official account" title="Sign in" onBack={navigateBack} />}
     >
       <SignInAttempt key={attemptIndex} onRetry={() => setAttemptIndex(attemptIndex + 1)} />
     </ScreenShell>
@@ -28,8 +28,8 @@ export function SignInScreen(): ReactElement {
 }
 
 function SignInAttempt({ onRetry }: { onRetry: () => void }): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
+  const styles = useThemedStyles();
+  const { colors } = useColorTheme();
   const { services, stores } = useRuntime();
   const [isFirstTeam] = useState(() => stores.teams.getState().teams.length === 0);
   const step = useSignIn();
@@ -74,11 +74,11 @@ function SignInAttempt({ onRetry }: { onRetry: () => void }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  progress: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+const useThemedStyles = createThemedStyles(({ colors }) => ({
+  progress: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: GAPS.lg },
   page: {
     flex: 1,
-    marginBottom: SPACING.sm,
+    marginBottom: GAPS.sm,
     overflow: 'hidden',
     borderRadius: RADII.card,
     borderWidth: SIZES.border,

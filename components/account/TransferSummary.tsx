@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Stat } from '@/components/ui/Stat';
 import { StatRow } from '@/components/ui/StatRow';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import { formatCount, formatInteger, formatPrice } from '@/lib/format/numbers';
@@ -97,8 +97,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    gap: GAPS.sm,
+    paddingHorizontal: GAPS.md,
   },
-  side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAPS.sm },
 });

@@ -1,4 +1,4 @@
-import type { StatusTone } from '@/constants/themes';
+import type { StatusTone } from '@/constants/colorThemes';
 import type { ActionResult } from '@/lib/manager/actionResult';
 import type { Submission } from '@/types/submission';
 

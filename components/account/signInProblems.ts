@@ -1,4 +1,4 @@
-import type { StatusTone } from '@/constants/themes';
+import type { StatusTone } from '@/constants/colorThemes';
 import type { SignInProblem } from '@/lib/auth/completeSignIn';
 
 export const SIGN_IN_PROBLEMS: Record<

@@ -4,8 +4,8 @@ import type { z } from 'zod';
 
 import { DataFallback } from '@/components/shell/DataFallback';
 import { navigateBack } from '@/components/shell/navigation';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useActiveTeam } from '@/hooks/useGame';
 import { useEntryQuery } from '@/hooks/useGameQueries';
@@ -34,7 +34,7 @@ export function LeagueBoundary<Params extends { leagueId: number }>({
   const { data: entry } = entryResult;
   if (!entry) {
     return (
-      <ScreenShell header={<ScreenHeader title="League" onBack={navigateBack} />}>
+      <ScreenShell header={<TitleBar title="League" onBack={navigateBack} />}>
         <DataFallback status={status} />
       </ScreenShell>
     );

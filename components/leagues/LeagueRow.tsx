@@ -5,7 +5,7 @@ import { AnimatedNumber } from '@/components/ui/AnimatedNumber';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { describeRankChange, RankMovement } from '@/components/ui/RankMovement';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { useLeagueGameweekId } from '@/hooks/leagues/useLeaguePages';
 import {
   useClassicRankEstimate,
@@ -80,6 +80,6 @@ function LeagueRow({
 }
 
 const styles = StyleSheet.create({
-  rank: { alignItems: 'flex-end', paddingVertical: SPACING.xxs },
-  movement: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  rank: { alignItems: 'flex-end', paddingVertical: GAPS.xxs },
+  movement: { flexDirection: 'row', alignItems: 'center', gap: GAPS.sm },
 });

@@ -8,10 +8,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { NoticeBar } from '@/components/ui/NoticeBar';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SPACING } from '@/constants/tokens';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { GAPS } from '@/constants/tokens';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useActiveTeam, useGame } from '@/hooks/useGame';
 import { useEntryQuery } from '@/hooks/useGameQueries';
@@ -56,7 +56,7 @@ export function LeaguesScreen(): ReactElement {
   const leagues = entryResult.data?.leagues;
 
   const header = (
-    <ScreenHeader
+    <TitleBar
       overline={gameweekId === null ? 'Preseason' : formatGameweekOverline(gameweekId, isLive)}
       isLive={isLive}
       title="Leagues"
@@ -85,4 +85,4 @@ export function LeaguesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ section: { gap: GAPS.sm } });

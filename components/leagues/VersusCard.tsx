@@ -6,7 +6,7 @@ import { AppText, type AppTextProps } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Stat } from '@/components/ui/Stat';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { CHIP_LABELS } from '@/lib/format/labels';
 import { formatCount, formatInteger, formatSignedNumber } from '@/lib/format/numbers';
@@ -114,11 +114,11 @@ export function VersusCard({ sides, overallGap = null, footer }: VersusCardProps
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xs + SPACING.xxs },
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  content: { gap: GAPS.xs + GAPS.xxs },
+  row: { flexDirection: 'row', gap: GAPS.sm },
   side: { flex: 1 },
   firstPoints: { minWidth: SIZES.button, alignItems: 'flex-start', justifyContent: 'center' },
   secondPoints: { minWidth: SIZES.button, alignItems: 'flex-end', justifyContent: 'center' },
-  gaps: { flexShrink: 1, flexDirection: 'row', gap: SPACING.lg },
-  bar: { marginTop: SPACING.xs },
+  gaps: { flexShrink: 1, flexDirection: 'row', gap: GAPS.lg },
+  bar: { marginTop: GAPS.xs },
 });

@@ -15,7 +15,7 @@ import { SkeletonList } from '@/components/ui/Skeleton';
 import { Stat } from '@/components/ui/Stat';
 import { StatRow } from '@/components/ui/StatRow';
 import { Tag } from '@/components/ui/Tag';
-import type { StatusTone } from '@/constants/themes';
+import type { StatusTone } from '@/constants/colorThemes';
 import { SIZES } from '@/constants/tokens';
 import { useProjections } from '@/hooks/advice/useProjections';
 import type { LineupEditor } from '@/hooks/lineup/useLineupEditor';

@@ -9,11 +9,11 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { CardRectangle } from '@/components/pitch/pitchLayout';
-import { DURATIONS_MS, RADII, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { DURATIONS_MS, GAPS, RADII } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 const HOLD_DURATION_MS = 200;
-const SIDEWAYS_ACTIVATION_OFFSETS: [number, number] = [-SPACING.sm, SPACING.sm];
+const SIDEWAYS_ACTIVATION_OFFSETS: [number, number] = [-GAPS.sm, GAPS.sm];
 const LIFTED_SCALE = 1.12;
 const TIMING = { duration: DURATIONS_MS.medium };
 const NO_OFFSET = { x: 0, y: 0 };
@@ -40,7 +40,7 @@ export function DraggableCard({
   onDragEnd,
   children,
 }: DraggableCardProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const { id, x, y } = rectangle;
   const dragOffset = useSharedValue(NO_OFFSET);
   const slotOffset = useSharedValue(NO_OFFSET);
@@ -112,7 +112,7 @@ export function DraggableCard({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   card: { flex: 1 },
   dragged: { backgroundColor: colors.surfaceRaised, borderRadius: RADII.sm },
 }));

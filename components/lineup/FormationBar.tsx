@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/TextButton';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import type { LineupEditor } from '@/hooks/lineup/useLineupEditor';
 import type { SwapSelection } from '@/hooks/lineup/useSwapSelection';
 import { useGame } from '@/hooks/useGame';
@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    marginVertical: -SPACING.sm,
+    gap: GAPS.sm,
+    marginVertical: -GAPS.sm,
   },
   hint: { flex: 1 },
 });

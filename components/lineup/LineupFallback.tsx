@@ -5,7 +5,7 @@ import { openSignIn } from '@/components/account/openSignIn';
 import { DataFallback } from '@/components/shell/DataFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useAccount } from '@/hooks/account/useAccount';
 import type { DataStatus } from '@/hooks/useDataStatus';
 import { useGame } from '@/hooks/useGame';
@@ -55,4 +55,4 @@ export function LineupFallback({
   );
 }
 
-const styles = StyleSheet.create({ blocks: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ blocks: { gap: GAPS.sm } });

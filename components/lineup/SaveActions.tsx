@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { ManagerAction } from '@/hooks/account/useManagerAction';
 import type { LineupEditor } from '@/hooks/lineup/useLineupEditor';
 import { useGame } from '@/hooks/useGame';
@@ -54,6 +54,6 @@ export function SaveActions({ editor, action, isLocked }: SaveActionsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: GAPS.sm },
   save: { flex: 1 },
 });

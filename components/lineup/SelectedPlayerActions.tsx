@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { openPlayerDetail } from '@/components/shell/navigation';
 import { Button } from '@/components/ui/Button';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { LineupEditor } from '@/hooks/lineup/useLineupEditor';
 import { isStarter } from '@/lib/domain/lineup/lineup';
 import { setCaptain, setViceCaptain } from '@/lib/domain/lineup/lineupEdits';
@@ -64,6 +64,6 @@ export function SelectedPlayerActions({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1, paddingHorizontal: SPACING.xs },
+  row: { flexDirection: 'row', gap: GAPS.sm },
+  button: { flex: 1, paddingHorizontal: GAPS.xs },
 });

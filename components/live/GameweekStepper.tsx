@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextButton } from '@/components/ui/TextButton';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 
 interface GameweekStepperProps {
   gameweekId: number;
@@ -46,6 +46,6 @@ export function GameweekStepper({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: GAPS.lg },
   reset: { marginLeft: 'auto' },
 });

@@ -7,9 +7,9 @@ import { SettingsButton } from '@/components/shell/SettingsButton';
 import { TeamSwitcherSheet } from '@/components/shell/TeamSwitcherSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
-import { SPACING } from '@/constants/tokens';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { GAPS } from '@/constants/tokens';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useEntryScore } from '@/hooks/useEntryScore';
 import { useActiveTeam, useGame } from '@/hooks/useGame';
@@ -32,7 +32,7 @@ export function LiveScreen(): ReactElement {
   const firstGameweekId = entryResult.data?.firstGameweek ?? 1;
 
   const header = (
-    <ScreenHeader
+    <TitleBar
       overline={
         gameweekId === null ? 'Preseason' : formatGameweekOverline(gameweekId, scoreResult.isLive)
       }
@@ -96,4 +96,4 @@ export function LiveScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: SPACING.sm } });
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: GAPS.sm } });

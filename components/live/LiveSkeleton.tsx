@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StatRow } from '@/components/ui/StatRow';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
 
 const STAT_COUNT = 3;
 /** A 3-4-3 formation and the bench. */
@@ -36,7 +36,7 @@ export function LiveSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  blocks: { gap: SPACING.sm },
-  pitch: { gap: SPACING.xl, paddingVertical: SPACING.xl },
+  blocks: { gap: GAPS.sm },
+  pitch: { gap: GAPS.xl, paddingVertical: GAPS.xl },
   row: { flexDirection: 'row', justifyContent: 'space-evenly' },
 });

@@ -7,7 +7,7 @@ import { NoticeBar } from '@/components/ui/NoticeBar';
 import { Stat } from '@/components/ui/Stat';
 import { StatRow } from '@/components/ui/StatRow';
 import { Tag } from '@/components/ui/Tag';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { DataStatus } from '@/hooks/useDataStatus';
 import { useGame } from '@/hooks/useGame';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
@@ -92,5 +92,5 @@ export function ScoreSummary({
 }
 
 const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: GAPS.sm, marginTop: GAPS.xs },
 });

@@ -6,8 +6,8 @@ import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Tone } from '@/constants/themes';
-import { SIZES, SPACING } from '@/constants/tokens';
+import type { Tone } from '@/constants/colorThemes';
+import { GAPS, SIZES } from '@/constants/tokens';
 import type { MatchPlayer } from '@/types/match';
 
 import { getSpokenName, MatchPlayerName } from './MatchPlayerName';
@@ -53,14 +53,14 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: GAPS.sm,
   },
-  body: { flex: 1, gap: SPACING.xxs },
+  body: { flex: 1, gap: GAPS.xxs },
   texts: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    gap: GAPS.sm,
   },
-  tag: { minWidth: SPACING.xxl + SPACING.xs, alignItems: 'flex-end' },
+  tag: { minWidth: GAPS.xxl + GAPS.xs, alignItems: 'flex-end' },
 });

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import type { Tone } from '@/constants/themes';
-import { SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import type { Tone } from '@/constants/colorThemes';
+import { GAPS, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import type { FeedEvent } from '@/types/feed';
 
 type EventKind = FeedEvent['kind'];
@@ -31,7 +31,7 @@ const ICONS: Record<
 };
 
 export function EventIcon({ kind }: { kind: EventKind }): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <View style={styles.box}>
       {kind === 'yellowCards' || kind === 'redCards' ? (
@@ -43,9 +43,9 @@ export function EventIcon({ kind }: { kind: EventKind }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   box: { width: SIZES.icon, alignItems: 'center' },
-  card: { width: SPACING.sm + SIZES.border, height: SIZES.iconSmall, borderRadius: SPACING.xxs },
+  card: { width: GAPS.sm + SIZES.border, height: SIZES.iconSmall, borderRadius: GAPS.xxs },
   yellowCards: { backgroundColor: colors.yellowCard },
   redCards: { backgroundColor: colors.error },
 }));

@@ -6,8 +6,8 @@ import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { AppText } from '@/components/ui/AppText';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Tone } from '@/constants/themes';
-import { SIZES, SPACING } from '@/constants/tokens';
+import type { Tone } from '@/constants/colorThemes';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { formatInteger, formatSignedNumber } from '@/lib/format/numbers';
 import type { FeedEvent } from '@/types/feed';
@@ -80,13 +80,13 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    gap: GAPS.md,
+    paddingLeft: GAPS.md,
+    paddingRight: GAPS.lg,
+    paddingVertical: GAPS.sm,
   },
-  texts: { flex: 1, gap: SPACING.xxs },
-  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  texts: { flex: 1, gap: GAPS.xxs },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: GAPS.xs },
   subtitle: { flex: 1 },
-  total: { minWidth: SPACING.xl },
+  total: { minWidth: GAPS.xl },
 });

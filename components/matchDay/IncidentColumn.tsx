@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { formatPointsLine } from '@/lib/format/pointsLines';
 import type { MatchIncident } from '@/types/match';
 
@@ -48,7 +48,7 @@ export function IncidentColumn({
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, gap: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  column: { flex: 1, gap: GAPS.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAPS.xs },
   awayRow: { flexDirection: 'row-reverse' },
 });

@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { LiveDot } from '@/components/ui/LiveDot';
 import { Shirt } from '@/components/ui/Shirt';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { isFixtureLive } from '@/lib/domain/game/fixtureState';
 import { getClub } from '@/lib/domain/game/gameIndex';
@@ -128,16 +128,16 @@ export function MatchCard({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, gap: SPACING.xs },
+  header: { paddingHorizontal: GAPS.md, paddingVertical: GAPS.sm, gap: GAPS.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
-  club: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  club: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAPS.sm },
   awayClub: { flexDirection: 'row-reverse' },
   state: { alignItems: 'center' },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: GAPS.xs,
   },
   ownedNames: { flexShrink: 1 },
 });

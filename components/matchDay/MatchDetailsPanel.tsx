@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Tag } from '@/components/ui/Tag';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import { useGame } from '@/hooks/useGame';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { buildMatchDetails } from '@/lib/domain/matches/matchDetails';
 import { DEFENSIVE_CONTRIBUTION_POINTS } from '@/lib/domain/scoring/pointsTable';
 import { formatInteger, formatSignedNumber } from '@/lib/format/numbers';
@@ -72,7 +72,7 @@ export function MatchDetailsPanel({
   picks,
   isConfirmed,
 }: MatchDetailsPanelProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const ownedIds = new Set(picks.map(({ pick }) => pick.playerId));
   const { incidents, bonusContenders, defensiveContenders } = buildMatchDetails(
     fixture,
@@ -112,12 +112,12 @@ export function MatchDetailsPanel({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   panel: {
     borderTopWidth: SIZES.border,
     borderTopColor: colors.outline,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingHorizontal: GAPS.lg,
+    paddingVertical: GAPS.sm,
   },
-  incidents: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.xs },
+  incidents: { flexDirection: 'row', gap: GAPS.md, paddingVertical: GAPS.xs },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { MatchPlayer } from '@/types/match';
 
 import { OwnedMark } from './OwnedMark';
@@ -28,6 +28,6 @@ export function MatchPlayerName({ player, isOwned }: MatchPlayer): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: GAPS.xs },
   name: { flexShrink: 1 },
 });

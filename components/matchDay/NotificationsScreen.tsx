@@ -7,10 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SPACING } from '@/constants/tokens';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { GAPS } from '@/constants/tokens';
 import { useNotificationSettings } from '@/hooks/matchDay/useNotificationSettings';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useUserStore } from '@/hooks/useUserStore';
@@ -46,7 +46,7 @@ export function NotificationsScreen(): ReactElement {
   const { enabledKinds, isBlocked, changeKind } = useNotificationSettings();
   return (
     <ScreenShell
-      header={<ScreenHeader overline="Settings" title="Notifications" onBack={navigateBack} />}
+      header={<TitleBar overline="Settings" title="Notifications" onBack={navigateBack} />}
     >
       {isBlocked ? (
         <Card contentStyle={styles.card}>
@@ -104,4 +104,4 @@ export function NotificationsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ card: { gap: GAPS.sm } });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Shirt } from '@/components/ui/Shirt';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useGameQuery } from '@/hooks/useGameQueries';
 import { formatCount } from '@/lib/format/numbers';
 import type { Entry } from '@/types/entry';
@@ -26,6 +26,6 @@ export function EntryCard({ entry }: { entry: Entry }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  content: { flexDirection: 'row', alignItems: 'center', gap: GAPS.md },
   texts: { flex: 1 },
 });

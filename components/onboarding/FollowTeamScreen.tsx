@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { TextButton } from '@/components/ui/TextButton';
 import { TextField } from '@/components/ui/TextField';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { useEntryLookup, type LookupProblem } from '@/hooks/useEntryLookup';
 import { useRuntime } from '@/hooks/useRuntime';
 import { followEntry, setActiveTeam } from '@/lib/teams/teamActions';
@@ -100,7 +100,7 @@ export function FollowTeamScreen({
 }
 
 const styles = StyleSheet.create({
-  field: { marginTop: SPACING.sm },
+  field: { marginTop: GAPS.sm },
   help: { alignSelf: 'flex-start' },
   closing: { flexGrow: 1, justifyContent: 'flex-end' },
 });

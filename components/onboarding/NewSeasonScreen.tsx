@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { TeamSwitcherSheet } from '@/components/shell/TeamSwitcherSheet';
 import { AppText } from '@/components/ui/AppText';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import type { FollowedTeam } from '@/types/team';
 
 import { FollowTeamScreen } from './FollowTeamScreen';
@@ -16,7 +16,7 @@ export function NewSeasonScreen({ team }: { team: FollowedTeam }): ReactElement 
       <FollowTeamScreen
         expiredTeam={team}
         header={
-          <ScreenHeader
+          <TitleBar
             overline="New season"
             title={team.teamName}
             titleHint="Switches team"

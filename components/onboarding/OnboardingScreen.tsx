@@ -5,7 +5,7 @@ import { SignInButton } from '@/components/account/SignInButton';
 import { INDEPENDENCE_NOTICE } from '@/components/settings/notices';
 import { AppText } from '@/components/ui/AppText';
 import { BrandMark } from '@/components/ui/BrandMark';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 
 import { FollowTeamScreen } from './FollowTeamScreen';
 
@@ -41,12 +41,12 @@ export function OnboardingScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingBottom: SPACING.sm },
-  stackedBrand: { gap: SPACING.md, paddingTop: SPACING.xl },
+  introduction: { paddingBottom: GAPS.sm },
+  stackedBrand: { gap: GAPS.md, paddingTop: GAPS.xl },
   inlineBrand: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.sm,
+    gap: GAPS.md,
+    paddingVertical: GAPS.sm,
   },
 });

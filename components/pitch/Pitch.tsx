@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { RADII, SCREEN_MARGIN, SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { GAPS, RADII, SCREEN_MARGIN, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import type { Position } from '@/types/player';
 
 import { PitchBackground } from './PitchBackground';
@@ -34,7 +34,7 @@ export function Pitch<Item extends PitchItem>({
   renderOverlay,
   raisedId,
 }: PitchProps<Item>): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const layout = calculatePitchLayout({
@@ -68,7 +68,7 @@ export function Pitch<Item extends PitchItem>({
             align="center"
             style={[
               styles.positioned,
-              { left: x, top: layout.fieldHeight + SPACING.xs + SIZES.border, width },
+              { left: x, top: layout.fieldHeight + GAPS.xs + SIZES.border, width },
             ]}
           >
             {benchLabels[index]}
@@ -104,7 +104,7 @@ function createBenchLabels(bench: readonly PitchItem[]): string[] {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   ground: { flex: 1, borderRadius: RADII.card, overflow: 'hidden' },
   bench: {
     flex: 1,

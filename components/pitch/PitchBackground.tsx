@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 const STRIPE_COUNT = 8;
 const TOUCHLINE_INSET = 8;
@@ -16,7 +16,7 @@ export const PitchBackground = memo(function PitchBackground({
   width,
   height,
 }: PitchBackgroundProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useColorTheme();
   const stripeHeight = height / STRIPE_COUNT;
   const centerX = width / 2;
   const penaltyAreaDepth = height * 0.18;

@@ -3,22 +3,22 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import type { Theme } from '@/constants/themes';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
-import { useTheme } from '@/hooks/useTheme';
+import type { ColorTheme } from '@/constants/colorThemes';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 export const BADGE_SIZE = 18;
 const ICON_SIZE = 8;
 
 interface PitchBadgeProps {
-  tone: keyof Theme['badges'];
+  tone: keyof ColorTheme['badges'];
   icon?: string;
   label?: string;
   style: StyleProp<ViewStyle>;
 }
 
 export function PitchBadge({ tone, icon, label, style }: PitchBadgeProps): ReactElement {
-  const { background, text } = useTheme().badges[tone];
+  const { background, text } = useColorTheme().badges[tone];
   return (
     <View style={[styles.badge, { backgroundColor: background }, style]}>
       {icon !== undefined && <Icon name={icon} size={ICON_SIZE} color={text} />}
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SIZES.border,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: GAPS.xs,
     borderRadius: RADII.pill,
   },
 });

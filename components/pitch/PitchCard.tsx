@@ -5,9 +5,9 @@ import { AnimatedNumber } from '@/components/ui/AnimatedNumber';
 import { AppText } from '@/components/ui/AppText';
 import { Shirt } from '@/components/ui/Shirt';
 import { Touchable } from '@/components/ui/Touchable';
-import type { PlateTone } from '@/constants/themes';
-import { OPACITIES, RADII, SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import type { PlateTone } from '@/constants/colorThemes';
+import { GAPS, OPACITIES, RADII, SIZES } from '@/constants/tokens';
+import { createThemedStyles, useColorTheme } from '@/hooks/useColorTheme';
 
 import { BADGE_SIZE, PitchBadge } from './PitchBadge';
 import { SHIRT_HEIGHT } from './pitchLayout';
@@ -60,8 +60,8 @@ export const PitchCard = memo(function PitchCard({
   onPress,
   ...accessibilityProps
 }: PitchCardProps): ReactElement {
-  const styles = useStyles();
-  const plate = useTheme().plates[plateTone];
+  const styles = useThemedStyles();
+  const plate = useColorTheme().plates[plateTone];
 
   return (
     <Touchable
@@ -123,13 +123,13 @@ export const PitchCard = memo(function PitchCard({
   );
 });
 
-const useStyles = createThemedStyles(({ colors, plates }) => ({
+const useThemedStyles = createThemedStyles(({ colors, plates }) => ({
   card: { flex: 1 },
   dimmed: { opacity: OPACITIES.dimmed },
   ring: {
     position: 'absolute',
-    inset: -SPACING.xxs,
-    top: -SPACING.xs,
+    inset: -GAPS.xxs,
+    top: -GAPS.xs,
     borderRadius: RADII.sm,
     borderColor: colors.primaryText,
   },
@@ -141,7 +141,7 @@ const useStyles = createThemedStyles(({ colors, plates }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: GAPS.xs,
     paddingHorizontal: SIZES.border,
   },
   namePlate: {
@@ -153,8 +153,8 @@ const useStyles = createThemedStyles(({ colors, plates }) => ({
   },
   valuePlate: { borderBottomLeftRadius: RADII.xs, borderBottomRightRadius: RADII.xs },
   text: { flexShrink: 1, letterSpacing: -0.2 },
-  topLeft: { top: -SPACING.xxs, left: 0 },
-  topRight: { top: -SPACING.xxs, right: 0 },
+  topLeft: { top: -GAPS.xxs, left: 0 },
+  topRight: { top: -GAPS.xxs, right: 0 },
   bottomLeft: { top: SHIRT_HEIGHT - BADGE_SIZE, left: 0 },
   bottomRight: { top: SHIRT_HEIGHT - BADGE_SIZE, right: 0 },
 }));

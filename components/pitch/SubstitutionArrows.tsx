@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 import type { PitchLayout } from './pitchLayout';
 import { calculateSubstitutionRoute, type Point } from './substitutionRoutes';
@@ -19,7 +19,7 @@ export function SubstitutionArrows({
   layout,
   substitutions,
 }: SubstitutionArrowsProps): ReactElement {
-  const { tones } = useTheme();
+  const { tones } = useColorTheme();
   return (
     <Svg aria-hidden width={layout.width} height={layout.height}>
       {substitutions.map(({ inId, outId, isPending }, index) => {

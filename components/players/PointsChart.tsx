@@ -3,10 +3,10 @@ import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import Svg, { G, Rect, Text } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
-import { DURATIONS_MS, OPACITIES, SPACING } from '@/constants/tokens';
+import { DURATIONS_MS, GAPS, OPACITIES } from '@/constants/tokens';
 import { TYPOGRAPHY } from '@/constants/typography';
+import { useColorTheme } from '@/hooks/useColorTheme';
 import { useDenseFontScale } from '@/hooks/useDenseFontScale';
-import { useTheme } from '@/hooks/useTheme';
 import type { GameweekPoints } from '@/lib/domain/players/pointsHistory';
 import { formatCount, formatInteger } from '@/lib/format/numbers';
 
@@ -35,7 +35,7 @@ export function PointsChart({
   barHeight,
   scaleRows = history,
 }: PointsChartProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useColorTheme();
   const fontScale = useDenseFontScale();
   const scrollRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -64,7 +64,7 @@ export function PointsChart({
       .filter(({ gameweek }) => visibleGameweeks.includes(gameweek))
       .map(({ points }) => points),
   );
-  const labelHeight = TYPOGRAPHY.micro.lineHeight * fontScale + SPACING.xs;
+  const labelHeight = TYPOGRAPHY.micro.lineHeight * fontScale + GAPS.xs;
   const baselineY = labelHeight + barHeight;
   const textProps = {
     textAnchor: 'middle',
@@ -104,13 +104,13 @@ export function PointsChart({
             history.map(({ gameweek, points }, index) => {
               const height = Math.max(MIN_BAR_HEIGHT, Math.min(1, points / maxPoints) * barHeight);
               const centerX = (index + 0.5) * columnWidth;
-              const barWidth = columnWidth - SPACING.xs;
+              const barWidth = columnWidth - GAPS.xs;
               return (
                 <G key={gameweek}>
                   <Text
                     {...textProps}
                     x={centerX}
-                    y={baselineY - height - SPACING.xs}
+                    y={baselineY - height - GAPS.xs}
                     fill={points < 0 ? colors.error : colors.onSurface}
                     fontFamily={TYPOGRAPHY.numberMicro.fontFamily}
                   >
@@ -121,7 +121,7 @@ export function PointsChart({
                     y={baselineY - height}
                     width={barWidth}
                     height={height}
-                    rx={Math.min(SPACING.xs, height / 2)}
+                    rx={Math.min(GAPS.xs, height / 2)}
                     fill={getBarColor(points)}
                     fillOpacity={
                       points >= GOOD_POINTS && points < HIGH_POINTS ? OPACITIES.dimmed : 1
@@ -130,7 +130,7 @@ export function PointsChart({
                   <Text
                     {...textProps}
                     x={centerX}
-                    y={baselineY + labelHeight - SPACING.xxs}
+                    y={baselineY + labelHeight - GAPS.xxs}
                     fill={colors.onSurfaceVariant}
                     fontFamily={TYPOGRAPHY.micro.fontFamily}
                   >

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { usePriceContext } from '@/hooks/stats/usePriceContext';
 import { isPriceLocked } from '@/lib/domain/prices/priceLists';
 import { predictPriceChange } from '@/lib/domain/prices/pricePrediction';
@@ -45,6 +45,6 @@ export function PriceCard({ player }: { player: Player }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAPS.md },
   texts: { flex: 1 },
 });

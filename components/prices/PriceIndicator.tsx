@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { PercentageRing } from '@/components/ui/PercentageRing';
 import { RADII, SIZES } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import { getPriceTrend, isPriceLocked } from '@/lib/domain/prices/priceLists';
 import type { PricePrediction } from '@/lib/domain/prices/pricePrediction';
 
@@ -13,7 +13,7 @@ const MAX_DISPLAYED_PCT = 999;
 
 /** A ring with the progress toward a change, or a padlock. */
 export function PriceIndicator({ prediction }: { prediction: PricePrediction }): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   if (isPriceLocked(prediction)) {
     return (
       <View style={styles.lock}>
@@ -30,7 +30,7 @@ export function PriceIndicator({ prediction }: { prediction: PricePrediction }):
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   lock: {
     width: SIZES.row,
     height: SIZES.row,

@@ -7,7 +7,7 @@ import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { getPriceTrend, isPriceLocked, type PriceRecord } from '@/lib/domain/prices/priceLists';
 import { formatPrice } from '@/lib/format/numbers';
@@ -82,15 +82,15 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    gap: GAPS.md,
+    paddingHorizontal: GAPS.md,
+    paddingVertical: GAPS.sm,
   },
   texts: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.xs,
+    columnGap: GAPS.xs,
   },
 });

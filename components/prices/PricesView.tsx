@@ -9,7 +9,7 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { usePriceContext } from '@/hooks/stats/usePriceContext';
 import { useWatchlist } from '@/hooks/stats/useWatchlist';
 import { useSquadState } from '@/hooks/transfers/useSquadState';
@@ -114,8 +114,8 @@ export function PricesView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, marginTop: -SPACING.sm },
-  content: { paddingBottom: SPACING.lg },
+  list: { flex: 1, marginTop: -GAPS.sm },
+  content: { paddingBottom: GAPS.lg },
   // Contains the touch target of the header's action, which Android clips to the list item.
-  sectionHeader: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  sectionHeader: { paddingTop: GAPS.sm, paddingBottom: GAPS.md },
 });

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { navigateBack } from '@/components/shell/navigation';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 
 import { INDEPENDENCE_NOTICE } from './notices';
 
 export function AboutScreen(): ReactElement {
   return (
     <ScreenShell
-      header={<ScreenHeader overline="Settings" title="About Armband" onBack={navigateBack} />}
+      header={<TitleBar overline="Settings" title="About Armband" onBack={navigateBack} />}
     >
       <SectionHeader label="Independence" />
       <RowGroup>

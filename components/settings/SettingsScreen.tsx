@@ -10,10 +10,10 @@ import { navigateBack } from '@/components/shell/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SPACING } from '@/constants/tokens';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { GAPS } from '@/constants/tokens';
 
 import { AppearanceRow } from './AppearanceRow';
 import { ClearCacheRow } from './ClearCacheRow';
@@ -21,9 +21,7 @@ import { FollowedTeamsSection } from './FollowedTeamsSection';
 
 export function SettingsScreen(): ReactElement {
   return (
-    <ScreenShell
-      header={<ScreenHeader overline="Armband" title="Settings" onBack={navigateBack} />}
-    >
+    <ScreenShell header={<TitleBar overline="Armband" title="Settings" onBack={navigateBack} />}>
       <FollowedTeamsSection />
       <AccountSection />
       <SectionHeader label="Preferences" />
@@ -48,4 +46,4 @@ export function SettingsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ version: { marginTop: SPACING.sm } });
+const styles = StyleSheet.create({ version: { marginTop: GAPS.sm } });

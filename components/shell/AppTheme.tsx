@@ -4,16 +4,16 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 
-import { THEMES } from '@/constants/themes';
+import { COLOR_THEMES } from '@/constants/colorThemes';
 import { useColorSchemeName } from '@/hooks/useColorSchemeName';
-import { ThemeContext } from '@/hooks/useTheme';
+import { ThemeContext } from '@/hooks/useColorTheme';
 
 /**
  * Provides the chosen theme. It also colours the window and the navigators, which show at the edges
  * of a screen during a transition.
  */
 export function AppTheme({ children }: PropsWithChildren): ReactElement {
-  const theme = THEMES[useColorSchemeName()];
+  const theme = COLOR_THEMES[useColorSchemeName()];
   const isDark = theme.name === 'dark';
   const systemBarStyle = isDark ? 'light' : 'dark';
   const { background } = theme.colors;

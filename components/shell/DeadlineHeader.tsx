@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useGame } from '@/hooks/useGame';
 import { useNowMs } from '@/hooks/useNowMs';
 import { findNextGameweek } from '@/lib/domain/game/gameweeks';
@@ -20,5 +20,5 @@ function describeDeadline(gameweek: Gameweek | null, nowMs: number): string {
 /** A tab's header with the next deadline and its countdown. */
 export function DeadlineHeader({ title }: { title: string }): ReactElement {
   const overline = describeDeadline(findNextGameweek(useGame()), useNowMs());
-  return <ScreenHeader overline={overline} title={title} right={<SettingsButton />} />;
+  return <TitleBar overline={overline} title={title} right={<SettingsButton />} />;
 }

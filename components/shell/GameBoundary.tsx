@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { LiveSkeleton } from '@/components/live/LiveSkeleton';
 import { NotificationRouter } from '@/components/matchDay/NotificationRouter';
 import { NewSeasonScreen } from '@/components/onboarding/NewSeasonScreen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { ActiveTeamContext, GameContext } from '@/hooks/useGame';
 import { useGameQuery } from '@/hooks/useGameQueries';
@@ -42,7 +42,7 @@ function GameFallback({ teamName }: { teamName: string }): ReactElement {
   const status = useDataStatus([]);
   return (
     <ScreenShell
-      header={<ScreenHeader overline="Armband" title={teamName} right={<SettingsButton />} />}
+      header={<TitleBar overline="Armband" title={teamName} right={<SettingsButton />} />}
     >
       <DataFallback status={status} skeleton={<LiveSkeleton />} />
     </ScreenShell>

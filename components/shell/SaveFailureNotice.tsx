@@ -4,13 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { NoticeBar } from '@/components/ui/NoticeBar';
+import { useColorTheme } from '@/hooks/useColorTheme';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useTheme } from '@/hooks/useTheme';
 
 /** Stays below every screen for as long as a change exists only in memory. */
 export function SaveFailureNotice(): ReactElement | null {
   const { userDataWriter } = useRuntime();
-  const { colors } = useTheme();
+  const { colors } = useColorTheme();
   const insets = useSafeAreaInsets();
   const hasWriteFailed = useStore(userDataWriter.status, (status) => status.hasWriteFailed);
   if (!hasWriteFailed) return null;

@@ -1,4 +1,4 @@
-import type { StatusTone } from '@/constants/themes';
+import type { StatusTone } from '@/constants/colorThemes';
 import type { ConnectionProblem } from '@/lib/api/connectionProblem';
 
 interface ProblemDescription {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 
 /** A slider with a `FilterChip` beside it. */
 export function SliderRow({
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: GAPS.sm,
     marginVertical: (SIZES.chip - SIZES.touchTarget) / 2,
   },
   slider: { flex: 1 },

@@ -4,7 +4,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { TYPOGRAPHY } from '@/constants/typography';
 import type { SortDirection } from '@/lib/domain/players/playerSort';
 
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: SPACING.xxs,
+    gap: GAPS.xxs,
   },
   label: { flexShrink: 1 },
 });

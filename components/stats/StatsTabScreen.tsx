@@ -4,9 +4,9 @@ import { FixturesView } from '@/components/fixtures/FixturesView';
 import { PlayersView } from '@/components/players/table/PlayersView';
 import { PricesView } from '@/components/prices/PricesView';
 import { SettingsButton } from '@/components/shell/SettingsButton';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useStatsView, type StatsView } from '@/hooks/stats/useStatsView';
 import { useGame } from '@/hooks/useGame';
 import { formatGameweekOverline } from '@/lib/format/labels';
@@ -22,7 +22,7 @@ export function StatsTabScreen(): ReactElement {
   const { view, selectView } = useStatsView();
   const header = (
     <>
-      <ScreenHeader
+      <TitleBar
         overline={currentGameweek ? formatGameweekOverline(currentGameweek.id, false) : 'Preseason'}
         title="Stats"
         right={<SettingsButton />}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import type { StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
@@ -43,7 +43,7 @@ export function LaterMoves({ steps }: { steps: readonly StepEvaluation[] }): Rea
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.xs },
-  step: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  moves: { flex: 1, gap: SPACING.xxs },
+  list: { gap: GAPS.xs },
+  step: { flexDirection: 'row', alignItems: 'baseline', gap: GAPS.md },
+  moves: { flex: 1, gap: GAPS.xxs },
 });

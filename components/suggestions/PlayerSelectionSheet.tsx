@@ -12,10 +12,10 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetList } from '@/components/ui/SheetList';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
 import { usePlayerFilter } from '@/hooks/stats/usePlayerFilter';
+import { createThemedStyles, useColorTheme } from '@/hooks/useColorTheme';
 import { useGame } from '@/hooks/useGame';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { getClub } from '@/lib/domain/game/gameIndex';
 import { SQUAD_SIZE } from '@/lib/domain/squad/formation';
 import { toggleId } from '@/lib/domain/toggleId';
@@ -30,8 +30,8 @@ interface PlayerRowProps {
 }
 
 function PlayerRow({ player, expectedPoints, isChecked, onPress }: PlayerRowProps): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
+  const styles = useThemedStyles();
+  const { colors } = useColorTheme();
   const club = getClub(useGame(), player.clubId);
   const price = formatPrice(player.priceTenths);
   const points = formatDecimal(expectedPoints, 1);
@@ -139,14 +139,14 @@ export function PlayerSelectionSheet({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   row: {
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
+    gap: GAPS.md,
+    paddingHorizontal: GAPS.lg,
+    paddingVertical: GAPS.xs,
   },
   labels: { flex: 1 },
   checkbox: {

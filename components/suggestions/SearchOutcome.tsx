@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PercentageRing } from '@/components/ui/PercentageRing';
 import { SheetList } from '@/components/ui/SheetList';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { SearchStatus } from '@/hooks/suggestions/useSuggestions';
 import type { TransferChip } from '@/lib/domain/squad/chips';
 import type { Suggestion } from '@/lib/domain/suggestions/suggestPlans';
@@ -120,10 +120,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
-    paddingTop: SPACING.xl,
-    paddingBottom: SPACING.xxxl,
+    gap: GAPS.xs,
+    paddingTop: GAPS.xl,
+    paddingBottom: GAPS.xxxl,
   },
-  ring: { marginBottom: SPACING.md },
-  cancelButton: { marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },
+  ring: { marginBottom: GAPS.md },
+  cancelButton: { marginTop: GAPS.lg, paddingHorizontal: GAPS.xl },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MoveSide } from '@/components/transfers/MoveSide';
 import { Icon } from '@/components/ui/Icon';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import type { MoveEvaluation } from '@/lib/domain/plans/evaluateMoves';
 
 export function SuggestedMoveRow({ move }: { move: MoveEvaluation }): ReactElement {
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    gap: GAPS.sm,
+    paddingHorizontal: GAPS.lg,
   },
 });

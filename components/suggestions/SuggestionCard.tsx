@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
-import { SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { GAPS, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import type { TransferChip } from '@/lib/domain/squad/chips';
 import type { Suggestion } from '@/lib/domain/suggestions/suggestPlans';
 import {
@@ -34,7 +34,7 @@ export function SuggestionCard({
   searchedChip,
   onSelect,
 }: SuggestionCardProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const { evaluations, expectedPoints, expectedPointsGain, isBaseline } = suggestion;
   const [firstStep, ...laterSteps] = evaluations;
   const pointsCost = firstStep?.transferPointsCost ?? 0;
@@ -91,18 +91,18 @@ export function SuggestionCard({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  card: { marginBottom: SPACING.md },
+const useThemedStyles = createThemedStyles(({ colors }) => ({
+  card: { marginBottom: GAPS.md },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    gap: GAPS.md,
+    paddingHorizontal: GAPS.lg,
+    paddingVertical: GAPS.md,
   },
-  titles: { flex: 1, gap: SPACING.xxs },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  titles: { flex: 1, gap: GAPS.xxs },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAPS.sm },
   gain: { alignItems: 'flex-end' },
   divided: { borderTopWidth: SIZES.border, borderTopColor: colors.outline },
-  footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  footer: { gap: GAPS.md, paddingHorizontal: GAPS.lg, paddingVertical: GAPS.md },
 }));

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Shirt } from '@/components/ui/Shirt';
-import type { Tone } from '@/constants/themes';
+import type { Tone } from '@/constants/colorThemes';
 import { SIZES } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { getClub } from '@/lib/domain/game/gameIndex';

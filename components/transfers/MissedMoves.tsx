@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { Planner } from '@/hooks/transfers/usePlanner';
 import { useGame } from '@/hooks/useGame';
 import { getPlayerName } from '@/lib/domain/game/gameIndex';
@@ -79,7 +79,7 @@ export function MissedMoves({ planner, onSelectGameweek }: MissedMovesProps): Re
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xs },
-  actions: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.xs },
+  content: { gap: GAPS.xs },
+  actions: { flexDirection: 'row', gap: GAPS.sm, paddingTop: GAPS.xs },
   primaryAction: { flex: 1 },
 });

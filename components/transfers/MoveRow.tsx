@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextButton } from '@/components/ui/TextButton';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import type { MoveEvaluation } from '@/lib/domain/plans/evaluateMoves';
@@ -70,15 +70,15 @@ export function MoveRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAPS.sm, paddingLeft: GAPS.md },
   choose: { flex: 1 },
-  cancel: { marginLeft: -SPACING.sm },
+  cancel: { marginLeft: -GAPS.sm },
   problem: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.sm,
+    gap: GAPS.xs,
+    paddingHorizontal: GAPS.md,
+    paddingBottom: GAPS.sm,
   },
   problemText: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { openPlayerDetail } from '@/components/shell/navigation';
 import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { getPlayerName } from '@/lib/domain/game/gameIndex';
 import { formatPrice } from '@/lib/format/numbers';
@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: GAPS.sm,
   },
 });

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { NoticeBar } from '@/components/ui/NoticeBar';
 import { Stat } from '@/components/ui/Stat';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { Planner } from '@/hooks/transfers/usePlanner';
 import { useActiveTeam } from '@/hooks/useGame';
 import type { StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-    paddingVertical: SPACING.sm,
+    columnGap: GAPS.sm,
+    paddingVertical: GAPS.sm,
   },
 });

@@ -8,7 +8,7 @@ import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useDenseFontScale } from '@/hooks/useDenseFontScale';
 import { useGame } from '@/hooks/useGame';
 import type { ClubSchedule } from '@/lib/domain/fixtures/clubSchedule';
@@ -113,8 +113,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingRight: SPACING.md,
+    gap: GAPS.xs,
+    paddingRight: GAPS.md,
   },
   fixtures: { width: '44%' },
 });

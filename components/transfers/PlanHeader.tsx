@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import type { Planner } from '@/hooks/transfers/usePlanner';
 import { useActiveTeam } from '@/hooks/useGame';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -74,16 +74,16 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    gap: SPACING.md,
-    marginTop: -SPACING.xs,
-    marginBottom: -SPACING.sm,
+    gap: GAPS.md,
+    marginTop: -GAPS.xs,
+    marginBottom: -GAPS.sm,
   },
   selector: {
     flexShrink: 1,
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: GAPS.xs,
   },
   name: { flexShrink: 1 },
 });

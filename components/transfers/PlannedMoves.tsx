@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { NoticeBar } from '@/components/ui/NoticeBar';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { Planner } from '@/hooks/transfers/usePlanner';
 import { useGame } from '@/hooks/useGame';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
@@ -86,5 +86,5 @@ export function PlannedMoves({
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  empty: { paddingHorizontal: GAPS.lg, paddingVertical: GAPS.md },
 });

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import type { Planner } from '@/hooks/transfers/usePlanner';
 import { useActiveTeam, useGame } from '@/hooks/useGame';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -131,4 +131,4 @@ export function PlansSheet({ planner, projections, onClose }: PlansSheetProps): 
 }
 
 // The margin takes the width of the active row's check mark, so that the figures line up.
-const styles = StyleSheet.create({ uncheckedPoints: { marginRight: SIZES.icon + SPACING.md } });
+const styles = StyleSheet.create({ uncheckedPoints: { marginRight: SIZES.icon + GAPS.md } });

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { Tone } from '@/constants/themes';
-import { SPACING } from '@/constants/tokens';
+import type { Tone } from '@/constants/colorThemes';
+import { GAPS } from '@/constants/tokens';
 
 interface PlayerSummaryProps {
   name: string;
@@ -31,6 +31,6 @@ export function PlayerSummary({ name, detail, tone, tags }: PlayerSummaryProps):
 }
 
 const styles = StyleSheet.create({
-  lines: { flex: 1, paddingVertical: SPACING.xs },
-  detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  lines: { flex: 1, paddingVertical: GAPS.xs },
+  detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAPS.xs },
 });

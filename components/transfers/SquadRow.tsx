@@ -8,7 +8,7 @@ import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import type { ClubSchedule } from '@/lib/domain/fixtures/clubSchedule';
 import { formatAvailability } from '@/lib/format/availability';
@@ -96,8 +96,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.md,
+    gap: GAPS.sm,
+    paddingLeft: GAPS.md,
   },
   fixtures: { width: '45%' },
 });

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Tone } from '@/constants/themes';
-import { SIZES, SPACING } from '@/constants/tokens';
+import type { Tone } from '@/constants/colorThemes';
+import { GAPS, SIZES } from '@/constants/tokens';
 
 interface StatButtonProps {
   label: string;
@@ -47,5 +47,5 @@ export function StatButton({
 
 const styles = StyleSheet.create({
   button: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget, justifyContent: 'center' },
-  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  label: { flexDirection: 'row', alignItems: 'center', gap: GAPS.xs },
 });

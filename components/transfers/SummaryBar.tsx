@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SubmitTransfersButton } from '@/components/account/SubmitTransfersButton';
 import { Stat } from '@/components/ui/Stat';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { useActiveTeam } from '@/hooks/useGame';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
@@ -53,13 +53,13 @@ export function SummaryBar({ step, disabledReason }: SummaryBarProps): ReactElem
 
 // With large text on a small screen, the button wraps to a line of its own.
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.sm },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAPS.lg, rowGap: GAPS.sm },
   stats: {
     flexGrow: 3,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    gap: GAPS.md,
   },
   action: { flexGrow: 1 },
 });

@@ -1,4 +1,4 @@
-import type { Tone } from '@/constants/themes';
+import type { Tone } from '@/constants/colorThemes';
 import type { Player } from '@/types/player';
 
 export const PICKER_SORTS = [

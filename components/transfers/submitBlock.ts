@@ -1,4 +1,4 @@
-import type { StatusTone } from '@/constants/themes';
+import type { StatusTone } from '@/constants/colorThemes';
 import type { Planner } from '@/hooks/transfers/usePlanner';
 import type { StepEvaluation } from '@/lib/domain/plans/evaluatePlan';
 import { findStepProblem } from '@/lib/domain/plans/planProblems';

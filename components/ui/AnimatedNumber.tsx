@@ -6,7 +6,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { DURATIONS_MS, SPACING } from '@/constants/tokens';
+import { DURATIONS_MS, GAPS } from '@/constants/tokens';
 
 import { AppText, type AppTextProps } from './AppText';
 
@@ -38,7 +38,7 @@ export function AnimatedNumber({
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * SPACING.sm }],
+    transform: [{ translateY: (1 - progress.get()) * GAPS.sm }],
   }));
 
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
-import type { Tone } from '@/constants/themes';
+import type { Tone } from '@/constants/colorThemes';
 import { MAX_FONT_SCALES } from '@/constants/tokens';
 import { TYPOGRAPHY, type TextVariant } from '@/constants/typography';
-import { useTheme } from '@/hooks/useTheme';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 const PROSE_VARIANTS: readonly TextVariant[] = ['body', 'bodyStrong', 'caption', 'captionStrong'];
 
@@ -24,7 +24,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { tones } = useTheme();
+  const { tones } = useColorTheme();
   return (
     <Text
       maxFontSizeMultiplier={

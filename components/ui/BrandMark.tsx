@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { BRAND_MARK } from '@/constants/brandMark';
-import { THEMES } from '@/constants/themes';
+import { COLOR_THEMES } from '@/constants/colorThemes';
 
 const DEFAULT_SIZE = 84;
 
 /** The app icon. Its colours are the same in both themes. */
 export function BrandMark({ size = DEFAULT_SIZE }: { size?: number }): ReactElement {
-  const { background, primary } = THEMES.dark.colors;
+  const { background, primary } = COLOR_THEMES.dark.colors;
   return (
     <Svg aria-hidden width={size} height={size} viewBox={BRAND_MARK.viewBox}>
       <Rect

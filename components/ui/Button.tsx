@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
+import { createThemedStyles, useColorTheme } from '@/hooks/useColorTheme';
 import { useDenseFontScale } from '@/hooks/useDenseFontScale';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -32,8 +32,8 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
+  const styles = useThemedStyles();
+  const { colors } = useColorTheme();
   const isTextEnlarged = useDenseFontScale() > 1;
   const appearance = isDisabled ? 'disabled' : variant;
   const textColor = {
@@ -65,17 +65,17 @@ export function Button({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   button: {
     minHeight: SIZES.button,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    gap: GAPS.sm,
+    paddingHorizontal: GAPS.md,
     borderRadius: RADII.card,
   },
-  compact: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg, borderRadius: RADII.md },
+  compact: { minHeight: SIZES.touchTarget, paddingHorizontal: GAPS.lg, borderRadius: RADII.md },
   primary: { backgroundColor: colors.primary },
   secondary: {
     backgroundColor: colors.surface,

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 interface CardProps {
   children: ReactNode;
@@ -22,7 +22,7 @@ export function Card({
   style,
   contentStyle,
 }: CardProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <View style={[styles.card, isSelected && styles.selected, style]}>
       <View style={[isPadded && styles.padded, contentStyle]}>{children}</View>
@@ -31,7 +31,7 @@ export function Card({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   card: {
     backgroundColor: colors.surface,
     borderWidth: SIZES.border,
@@ -40,5 +40,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   selected: { borderColor: colors.primary },
-  padded: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  padded: { paddingHorizontal: GAPS.lg, paddingVertical: GAPS.md },
 }));

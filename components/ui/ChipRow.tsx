@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SCREEN_MARGIN, SIZES } from '@/constants/tokens';
 
 /** Scrolls `FilterChip`s from edge to edge. Its parent must have the screen margin as padding. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -SCREEN_MARGIN,
     marginVertical: (SIZES.chip - SIZES.touchTarget) / 2,
   },
-  content: { paddingHorizontal: SCREEN_MARGIN, gap: SPACING.xs + SPACING.xxs },
+  content: { paddingHorizontal: SCREEN_MARGIN, gap: GAPS.xs + GAPS.xxs },
 });

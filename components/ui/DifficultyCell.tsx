@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
+import { createThemedStyles, useColorTheme } from '@/hooks/useColorTheme';
 
 import { AppText } from './AppText';
 
@@ -42,8 +42,8 @@ export function DifficultyCell({
   isNumberVisible = false,
   style,
 }: DifficultyCellProps): ReactElement {
-  const styles = useStyles();
-  const { difficulties } = useTheme();
+  const styles = useThemedStyles();
+  const { difficulties } = useColorTheme();
   const isSingle = fixtures.length === 1;
 
   return (
@@ -95,11 +95,11 @@ export function DifficultyCell({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   cell: { justifyContent: 'center', gap: SIZES.border, borderRadius: RADII.xs, overflow: 'hidden' },
   flexible: { flex: 1 },
   blank: { borderWidth: SIZES.border, borderStyle: 'dashed', borderColor: colors.outlineStrong },
   fixture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  stacked: { flexDirection: 'row', gap: SPACING.xxs },
+  stacked: { flexDirection: 'row', gap: GAPS.xxs },
   stackedLabel: { flexShrink: 1 },
 }));

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StatusTone } from '@/constants/themes';
-import { RADII, SPACING } from '@/constants/tokens';
-import { useTheme } from '@/hooks/useTheme';
+import type { StatusTone } from '@/constants/colorThemes';
+import { GAPS, RADII } from '@/constants/tokens';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -28,7 +28,7 @@ export function EmptyState({
   tone = 'positive',
   action,
 }: EmptyStateProps): ReactElement {
-  const { background, text } = useTheme().statuses[tone];
+  const { background, text } = useColorTheme().statuses[tone];
   return (
     <View style={styles.container}>
       <View style={[styles.tile, { backgroundColor: background }]}>
@@ -52,18 +52,18 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xl,
-    paddingBottom: SPACING.xxxl,
+    gap: GAPS.xs,
+    paddingHorizontal: GAPS.lg,
+    paddingTop: GAPS.xl,
+    paddingBottom: GAPS.xxxl,
   },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: SPACING.md,
+    marginBottom: GAPS.md,
     borderRadius: RADII.sheet,
   },
-  action: { marginTop: SPACING.lg, paddingHorizontal: SPACING.xl },
+  action: { marginTop: GAPS.lg, paddingHorizontal: GAPS.xl },
 });

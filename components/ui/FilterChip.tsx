@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { OPACITIES, RADII, SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { GAPS, OPACITIES, RADII, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -26,7 +26,7 @@ export function FilterChip({
   hasMenu = false,
   accessibilityLabel = label,
 }: FilterChipProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const tone = isSelected ? 'primary' : 'muted';
   return (
     <Touchable
@@ -47,15 +47,15 @@ export function FilterChip({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   target: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: SIZES.chip,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    gap: GAPS.xs,
+    paddingHorizontal: GAPS.md,
     borderRadius: RADII.pill,
     borderWidth: SIZES.border,
     borderColor: colors.outline,

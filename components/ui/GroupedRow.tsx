@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SIZES } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 const HIGHLIGHT_BAR_WIDTH = 3;
 
@@ -20,7 +20,7 @@ export function GroupedRow({
   isLast,
   isHighlighted = false,
 }: GroupedRowProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       {isHighlighted && <View style={styles.highlight} />}
@@ -29,7 +29,7 @@ export function GroupedRow({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   row: {
     backgroundColor: colors.surface,
     borderColor: colors.outline,

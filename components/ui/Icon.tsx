@@ -1,9 +1,9 @@
 import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
 import type { ReactElement } from 'react';
 
-import type { Tone } from '@/constants/themes';
+import type { Tone } from '@/constants/colorThemes';
 import { SIZES } from '@/constants/tokens';
-import { useTheme } from '@/hooks/useTheme';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 interface IconProps {
   /** The name of a Font Awesome 6 Free solid icon. */
@@ -16,6 +16,6 @@ interface IconProps {
 
 /** Decorative: the enclosing control or text carries the accessible name. */
 export function Icon({ name, size = SIZES.icon, tone = 'muted', color }: IconProps): ReactElement {
-  const { tones } = useTheme();
+  const { tones } = useColorTheme();
   return <FontAwesome6 solid aria-hidden name={name} size={size} color={color ?? tones[tone]} />;
 }

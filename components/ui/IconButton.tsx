@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { OPACITIES, RADII, SIZES } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -24,7 +24,7 @@ export function IconButton({
   isSelected,
   isDisabled = false,
 }: IconButtonProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
@@ -43,7 +43,7 @@ export function IconButton({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   button: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,

@@ -2,9 +2,9 @@ import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, MAX_FONT_SCALES, RADII, SIZES } from '@/constants/tokens';
 import { TYPOGRAPHY } from '@/constants/typography';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles, useColorTheme } from '@/hooks/useColorTheme';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   leading?: ReactNode;
@@ -23,8 +23,8 @@ export function InputBox({
   hasError = false,
   ...inputProps
 }: InputBoxProps): ReactElement {
-  const styles = useStyles();
-  const theme = useTheme();
+  const styles = useThemedStyles();
+  const theme = useColorTheme();
   const [isFocused, setIsFocused] = useState(false);
   const enclosingSheet = useBottomSheetInternal(true);
   const { fontFamily, fontSize } = isMonospaced ? TYPOGRAPHY.numberMedium : TYPOGRAPHY.body;
@@ -53,12 +53,12 @@ export function InputBox({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.lg,
+    gap: GAPS.sm,
+    paddingLeft: GAPS.lg,
     backgroundColor: colors.surface,
     borderWidth: SIZES.border,
     borderColor: colors.outline,

@@ -2,8 +2,8 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/tokens';
-import { useTheme } from '@/hooks/useTheme';
+import { GAPS, SIZES } from '@/constants/tokens';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 import { AppText } from './AppText';
 
@@ -18,7 +18,7 @@ interface LabeledSliderProps {
 }
 
 export function LabeledSlider({ label, ...sliderProps }: LabeledSliderProps): ReactElement {
-  const { name, colors } = useTheme();
+  const { name, colors } = useColorTheme();
   return (
     <View style={styles.row}>
       <AppText variant="micro" tone="muted" style={styles.label}>
@@ -39,8 +39,8 @@ export function LabeledSlider({ label, ...sliderProps }: LabeledSliderProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginVertical: -SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAPS.sm, marginVertical: -GAPS.sm },
   // Tabular digits and a minimum width keep the track from resizing during a drag.
-  label: { minWidth: SPACING.xxxl + SPACING.xl, fontVariant: ['tabular-nums'] },
+  label: { minWidth: GAPS.xxxl + GAPS.xl, fontVariant: ['tabular-nums'] },
   slider: { flex: 1, height: SIZES.touchTarget },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { OPACITIES, SIZES, SPACING } from '@/constants/tokens';
-import { useTheme } from '@/hooks/useTheme';
+import { GAPS, OPACITIES, SIZES } from '@/constants/tokens';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -40,7 +40,7 @@ export function ListRow({
   isDisabled = false,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useColorTheme();
   const spokenLabel = accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ');
   const rowStyle = [styles.row, isDisabled && styles.disabled];
   const content = (
@@ -136,9 +136,9 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    gap: GAPS.md,
+    paddingHorizontal: GAPS.lg,
+    paddingVertical: GAPS.sm,
   },
   disabled: { opacity: OPACITIES.dimmed },
   icon: { width: SIZES.iconLarge, alignItems: 'center' },

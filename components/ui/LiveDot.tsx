@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { GAPS, RADII } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 export function LiveDot(): ReactElement {
-  return <View style={useStyles().dot} />;
+  return <View style={useThemedStyles().dot} />;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   dot: {
-    width: SPACING.sm,
-    height: SPACING.sm,
+    width: GAPS.sm,
+    height: GAPS.sm,
     borderRadius: RADII.pill,
     backgroundColor: colors.primaryText,
   },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StatusTone } from '@/constants/themes';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
-import { useTheme } from '@/hooks/useTheme';
+import type { StatusTone } from '@/constants/colorThemes';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -28,7 +28,7 @@ export function NoticeBar({
   trailingText,
   action,
 }: NoticeBarProps): ReactElement {
-  const { background, text } = useTheme().statuses[tone];
+  const { background, text } = useColorTheme().statuses[tone];
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
@@ -60,10 +60,10 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    gap: GAPS.sm,
+    paddingHorizontal: GAPS.lg,
   },
-  pill: { borderRadius: RADII.card, paddingVertical: SPACING.xs },
+  pill: { borderRadius: RADII.card, paddingVertical: GAPS.xs },
   strip: { paddingVertical: 0 },
   withAction: { paddingVertical: 0 },
   texts: {
@@ -71,8 +71,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-    paddingVertical: SPACING.xs + SIZES.border,
+    columnGap: GAPS.sm,
+    paddingVertical: GAPS.xs + SIZES.border,
   },
   message: { flexShrink: 1 },
   action: { justifyContent: 'flex-end' },

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { CircularProgress } from 'react-native-circular-progress';
 
-import type { Tone } from '@/constants/themes';
+import type { Tone } from '@/constants/colorThemes';
 import { SIZES } from '@/constants/tokens';
+import { useColorTheme } from '@/hooks/useColorTheme';
 import { useDenseFontScale } from '@/hooks/useDenseFontScale';
-import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 
@@ -22,7 +22,7 @@ export function PercentageRing({
   tone = 'primary',
   size = SIZES.row,
 }: PercentageRingProps): ReactElement {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useColorTheme();
   const fontScale = useDenseFontScale();
   return (
     <CircularProgress

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Tone } from '@/constants/themes';
+import type { Tone } from '@/constants/colorThemes';
 import { RADII } from '@/constants/tokens';
-import { useTheme } from '@/hooks/useTheme';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 const BAR_HEIGHT = 6;
 
@@ -23,7 +23,7 @@ export function ProgressBar({
   remainderTone,
   style,
 }: ProgressBarProps): ReactElement {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useColorTheme();
   const fillPct = Math.min(Math.max(fraction, 0), 1) * 100;
   return (
     <View

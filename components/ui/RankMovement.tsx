@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { SPACING } from '@/constants/tokens';
-import { useTheme } from '@/hooks/useTheme';
+import { GAPS } from '@/constants/tokens';
+import { useColorTheme } from '@/hooks/useColorTheme';
 import { formatInteger } from '@/lib/format/numbers';
 
 import { AppText } from './AppText';
@@ -27,7 +27,7 @@ export function RankMovement({
   rankChange,
   isCountVisible = true,
 }: RankMovementProps): ReactElement {
-  const { tones } = useTheme();
+  const { tones } = useColorTheme();
   const isUp = rankChange > 0;
   const color = isUp ? tones.primary : tones.error;
   return (
@@ -58,5 +58,5 @@ export function RankMovement({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAPS.xxs },
 });

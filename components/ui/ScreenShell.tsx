@@ -4,8 +4,8 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN, SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { GAPS, SCREEN_MARGIN, SIZES } from '@/constants/tokens';
+import { createThemedStyles, useColorTheme } from '@/hooks/useColorTheme';
 
 import { ThemedRefreshControl } from './ThemedRefreshControl';
 
@@ -33,8 +33,8 @@ export function ScreenShell({
   onRefresh,
   isRefreshing = false,
 }: ScreenShellProps): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
+  const styles = useThemedStyles();
+  const { colors } = useColorTheme();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
@@ -43,7 +43,7 @@ export function ScreenShell({
       colors={[colors.background, colors.backgroundEnd]}
       style={[
         styles.fill,
-        { paddingTop: insets.top + SPACING.sm, paddingBottom: hasTabBar ? 0 : insets.bottom },
+        { paddingTop: insets.top + GAPS.sm, paddingBottom: hasTabBar ? 0 : insets.bottom },
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -72,12 +72,12 @@ export function ScreenShell({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  header: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm, gap: SPACING.sm },
-  content: { paddingHorizontal: SCREEN_MARGIN, gap: SPACING.sm },
-  scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md, gap: SPACING.sm },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: GAPS.sm, gap: GAPS.sm },
+  content: { paddingHorizontal: SCREEN_MARGIN, gap: GAPS.sm },
+  scrollContent: { flexGrow: 1, paddingBottom: GAPS.lg },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: GAPS.md, gap: GAPS.sm },
   footerBar: {
     backgroundColor: colors.surfaceRaised,
     borderTopWidth: SIZES.border,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { TYPOGRAPHY } from '@/constants/typography';
 
 import { AppText } from './AppText';
@@ -31,7 +31,7 @@ export function SectionHeader({ label, trailingText, action }: SectionHeaderProp
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: GAPS.sm, paddingTop: GAPS.sm },
   label: { flex: 1 },
   // The negative margin keeps the touch target from increasing the header's height.
   action: {

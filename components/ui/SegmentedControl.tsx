@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -18,7 +18,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <View role="tablist" style={styles.control}>
       <View style={styles.track} />
@@ -49,13 +49,13 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-// The touch targets extend beyond the visible track by `SPACING.xs` above and below.
-const useStyles = createThemedStyles(({ colors }) => ({
-  control: { flexDirection: 'row', marginVertical: -SPACING.xs, paddingHorizontal: SPACING.xs },
+// The touch targets extend beyond the visible track by `GAPS.xs` above and below.
+const useThemedStyles = createThemedStyles(({ colors }) => ({
+  control: { flexDirection: 'row', marginVertical: -GAPS.xs, paddingHorizontal: GAPS.xs },
   track: {
     position: 'absolute',
-    top: SPACING.xs,
-    bottom: SPACING.xs,
+    top: GAPS.xs,
+    bottom: GAPS.xs,
     left: 0,
     right: 0,
     backgroundColor: colors.surface,
@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     borderRadius: RADII.md,
   },
-  target: { flex: 1, minHeight: SIZES.touchTarget, paddingVertical: SPACING.sm },
+  target: { flex: 1, minHeight: SIZES.touchTarget, paddingVertical: GAPS.sm },
   segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.sm },
   selected: { backgroundColor: colors.primaryTint },
 }));

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { IconButton } from './IconButton';
-import { ScreenHeader } from './ScreenHeader';
 import { ScrollingSheetBody, TallSheetBody } from './SheetBody';
 import { SheetModal } from './SheetModal';
+import { TitleBar } from './TitleBar';
 
 interface SheetProps {
   isOpen: boolean;
@@ -37,7 +37,7 @@ export function Sheet({
   return (
     <SheetModal isTall={isTall} isDismissible={isDismissible} onClose={onClose}>
       <Body footer={footer}>
-        <ScreenHeader
+        <TitleBar
           title={title}
           overline={overline}
           titleLineCount={3}

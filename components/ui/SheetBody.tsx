@@ -3,8 +3,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { GAPS, SCREEN_MARGIN } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 interface SheetBodyProps {
   children: ReactNode;
@@ -13,8 +13,8 @@ interface SheetBodyProps {
 
 /** The sheet takes the height of the scroll content, so that content reserves the footer's height. */
 export function ScrollingSheetBody({ children, footer }: SheetBodyProps): ReactElement {
-  const styles = useStyles();
-  const bottomPadding = useSafeAreaInsets().bottom + SPACING.lg;
+  const styles = useThemedStyles();
+  const bottomPadding = useSafeAreaInsets().bottom + GAPS.lg;
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -37,7 +37,7 @@ export function ScrollingSheetBody({ children, footer }: SheetBodyProps): ReactE
 }
 
 export function TallSheetBody({ children, footer }: SheetBodyProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
@@ -47,9 +47,9 @@ export function TallSheetBody({ children, footer }: SheetBodyProps): ReactElemen
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  content: { paddingHorizontal: SCREEN_MARGIN, gap: SPACING.sm },
-  footer: { padding: SCREEN_MARGIN, gap: SPACING.sm, backgroundColor: colors.surfaceRaised },
+  content: { paddingHorizontal: SCREEN_MARGIN, gap: GAPS.sm },
+  footer: { padding: SCREEN_MARGIN, gap: GAPS.sm, backgroundColor: colors.surfaceRaised },
   pinned: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 }));

@@ -3,15 +3,15 @@ import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
+  return <View style={[style, useThemedStyles().background]} />;
 }
 
 export function SheetHandle(): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <View style={styles.handle}>
       <View style={styles.indicator} />
@@ -19,7 +19,7 @@ export function SheetHandle(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   background: {
     marginHorizontal: -SIZES.border,
     backgroundColor: colors.surfaceRaised,
@@ -29,10 +29,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADII.sheet,
     pointerEvents: 'none',
   },
-  handle: { alignItems: 'center', paddingVertical: SPACING.md },
+  handle: { alignItems: 'center', paddingVertical: GAPS.md },
   indicator: {
-    width: SPACING.xxl + SPACING.xs,
-    height: SPACING.xs,
+    width: GAPS.xxl + GAPS.xs,
+    height: GAPS.xs,
     borderRadius: RADII.pill,
     backgroundColor: colors.outlineStrong,
   },

@@ -3,7 +3,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 
 /** A `FlashList` for a tall `Sheet`, whose scrolling is coordinated with the sheet's pan gesture. */
 export function SheetList<Item>(listProps: FlashListProps<Item>): ReactElement {
@@ -19,4 +19,4 @@ export function SheetList<Item>(listProps: FlashListProps<Item>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({ content: { paddingBottom: GAPS.lg } });

@@ -16,10 +16,10 @@ import {
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DURATIONS_MS, SPACING } from '@/constants/tokens';
+import { DURATIONS_MS, GAPS } from '@/constants/tokens';
 import { useBackButton } from '@/hooks/useBackButton';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import { ActiveTeamContext, GameContext } from '@/hooks/useGame';
-import { createThemedStyles } from '@/hooks/useTheme';
 
 import { SheetBackground, SheetHandle } from './SheetFrame';
 import { SheetContainer } from './SheetLayers';
@@ -28,7 +28,7 @@ const TALL_SNAP_POINTS = ['92%'];
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.medium };
 const BACKDROP_OPACITY = 0.65;
 /** Vertical distance before the sheet's pan starts, which leaves horizontal drags to its content. */
-const PAN_ACTIVATION_OFFSETS: [number, number] = [-SPACING.sm, SPACING.sm];
+const PAN_ACTIVATION_OFFSETS: [number, number] = [-GAPS.sm, GAPS.sm];
 
 interface SheetModalProps {
   children: ReactNode;
@@ -44,7 +44,7 @@ export function SheetModal({
   isDismissible,
   onClose,
 }: SheetModalProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const insets = useSafeAreaInsets();
   const game = use(GameContext);
   const activeTeam = use(ActiveTeamContext);
@@ -118,7 +118,7 @@ export function SheetModal({
       onDismiss={requestClose}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       stackBehavior="push"
-      topInset={insets.top + SPACING.sm}
+      topInset={insets.top + GAPS.sm}
     >
       <View role="dialog" onAccessibilityEscape={closeIfDismissible} style={styles.dialog}>
         {/* The sheet renders in a portal at the root, above these providers. */}
@@ -130,7 +130,7 @@ export function SheetModal({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.scrim },
   dialog: { flex: 1 },
 }));

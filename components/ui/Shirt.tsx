@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { getClubKit, GOALKEEPER_KIT } from '@/constants/kits';
 import { SIZES } from '@/constants/tokens';
-import { useTheme } from '@/hooks/useTheme';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 const ASPECT_RATIO = 40 / 36;
 const SILHOUETTE_PATH =
@@ -23,7 +23,7 @@ export const Shirt = memo(function Shirt({
   isGoalkeeper = false,
   size = SIZES.shirt,
 }: ShirtProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useColorTheme();
   const kit = isGoalkeeper ? GOALKEEPER_KIT : getClubKit(clubShortName);
   return (
     <Svg aria-hidden width={size} height={size / ASPECT_RATIO} viewBox="0 0 40 36">

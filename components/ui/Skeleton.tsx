@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { DURATIONS_MS, OPACITIES, RADII, SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { DURATIONS_MS, GAPS, OPACITIES, RADII, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 import { RowGroup } from './RowGroup';
 
@@ -25,7 +25,7 @@ export function Skeleton({
   width = '100%',
   radius = RADII.card,
 }: SkeletonProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <Pulse>
       <View style={[styles.block, { height, width, borderRadius: radius }]} />
@@ -34,7 +34,7 @@ export function Skeleton({
 }
 
 export function SkeletonList({ rowCount = 6 }: { rowCount?: number }): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <View accessible accessibilityLabel="Loading" aria-busy>
       <Pulse>
@@ -71,18 +71,18 @@ function Pulse({ children }: { children: ReactNode }): ReactElement {
   return <Animated.View style={animatedStyle}>{children}</Animated.View>;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   block: { backgroundColor: colors.track, borderRadius: RADII.sm },
   row: {
     height: SIZES.button,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+    gap: GAPS.md,
+    paddingHorizontal: GAPS.lg,
   },
   thumbnail: { width: SIZES.shirt, height: SIZES.shirt },
-  lines: { flex: 1, gap: SPACING.sm },
-  titleLine: { width: '55%', height: SPACING.md },
-  subtitleLine: { width: '35%', height: SPACING.sm },
-  value: { width: SPACING.xxl, height: SPACING.md },
+  lines: { flex: 1, gap: GAPS.sm },
+  titleLine: { width: '55%', height: GAPS.md },
+  subtitleLine: { width: '35%', height: GAPS.sm },
+  value: { width: GAPS.xxl, height: GAPS.md },
 }));

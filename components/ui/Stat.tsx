@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '@/constants/themes';
-import { SPACING } from '@/constants/tokens';
+import type { Tone } from '@/constants/colorThemes';
+import { GAPS } from '@/constants/tokens';
 
 import { AnimatedNumber } from './AnimatedNumber';
 import { AppText } from './AppText';
@@ -49,5 +49,5 @@ export function Stat({
 
 const styles = StyleSheet.create({
   stat: { flexShrink: 1, justifyContent: 'space-between' },
-  value: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  value: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: GAPS.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 
 /** Distributes `Stat`s across the available width. */
 export function StatRow({ children }: { children: ReactNode }): ReactElement {
@@ -9,5 +9,5 @@ export function StatRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: GAPS.sm },
 });

@@ -2,9 +2,9 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
+import { createThemedStyles, useColorTheme } from '@/hooks/useColorTheme';
 import { useDenseFontScale } from '@/hooks/useDenseFontScale';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -16,8 +16,8 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const styles = useStyles();
-  const { tones } = useTheme();
+  const styles = useThemedStyles();
+  const { tones } = useColorTheme();
   // Five enlarged `micro` labels would touch each other.
   const labelVariant = useDenseFontScale() > 1 ? 'tiny' : 'micro';
 
@@ -60,12 +60,12 @@ export function TabBar({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     backgroundColor: colors.surfaceRaised,
     borderTopWidth: SIZES.border,
     borderTopColor: colors.outline,
   },
-  tab: { flex: 1, alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
+  tab: { flex: 1, alignItems: 'center', gap: GAPS.xs, paddingVertical: GAPS.sm },
 }));

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StatusTone } from '@/constants/themes';
-import { RADII, SPACING } from '@/constants/tokens';
+import type { StatusTone } from '@/constants/colorThemes';
+import { GAPS, RADII } from '@/constants/tokens';
 import { TYPOGRAPHY } from '@/constants/typography';
-import { useTheme } from '@/hooks/useTheme';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -16,7 +16,7 @@ interface TagProps {
 }
 
 export function Tag({ label, tone = 'positive', icon }: TagProps): ReactElement {
-  const { background, text } = useTheme().statuses[tone];
+  const { background, text } = useColorTheme().statuses[tone];
   return (
     <View style={[styles.tag, { backgroundColor: background }]}>
       {icon !== undefined && <Icon name={icon} size={TYPOGRAPHY.tiny.fontSize - 1} color={text} />}
@@ -31,9 +31,9 @@ const styles = StyleSheet.create({
   tag: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xxs,
-    paddingHorizontal: SPACING.xs + SPACING.xxs,
-    paddingVertical: SPACING.xxs,
+    gap: GAPS.xxs,
+    paddingHorizontal: GAPS.xs + GAPS.xxs,
+    paddingVertical: GAPS.xxs,
     borderRadius: RADII.pill,
   },
   label: { flexShrink: 1 },

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Tone } from '@/constants/themes';
-import { SIZES, SPACING } from '@/constants/tokens';
+import type { Tone } from '@/constants/colorThemes';
+import { GAPS, SIZES } from '@/constants/tokens';
 import type { TextVariant } from '@/constants/typography';
 
 import { AppText } from './AppText';
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     minWidth: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: GAPS.xs,
   },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 
 import { AppText } from './AppText';
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -29,4 +29,4 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ field: { gap: GAPS.sm } });

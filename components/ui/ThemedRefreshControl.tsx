@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useColorTheme } from '@/hooks/useColorTheme';
 
 /** Forwards every prop, because Android's `ScrollView` passes itself to the control as a child. */
 export function ThemedRefreshControl(props: RefreshControlProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useColorTheme();
   return (
     <RefreshControl
       tintColor={colors.primaryText}

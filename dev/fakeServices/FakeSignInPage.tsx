@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { SAMPLE_LOGINS } from '@/dev/sampleSeason/sampleIds';
 import type { SignInPageProps } from '@/services/accountServices';
 
@@ -48,4 +48,4 @@ export function FakeSignInPage({ request, onResult }: SignInPageProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ form: { padding: SPACING.lg, gap: SPACING.md } });
+const styles = StyleSheet.create({ form: { padding: GAPS.lg, gap: GAPS.md } });

@@ -5,10 +5,10 @@ import path from 'node:path';
 import { chromium } from 'playwright-core';
 
 import { BRAND_MARK } from '@/constants/brandMark';
-import { THEMES } from '@/constants/themes';
+import { COLOR_THEMES } from '@/constants/colorThemes';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets');
-const { background, primary } = THEMES.dark.colors;
+const { background, primary } = COLOR_THEMES.dark.colors;
 
 interface IconDefinition {
   fileName: string;

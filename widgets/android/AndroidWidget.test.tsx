@@ -1,4 +1,4 @@
-import { THEMES } from '@/constants/themes';
+import { COLOR_THEMES } from '@/constants/colorThemes';
 import { listExpectedTexts, WIDGET_SUMMARIES } from '@/dev/testing/widgetSummaries';
 
 import { renderAndroidWidget } from './AndroidWidget';
@@ -73,6 +73,6 @@ test.each(['dark', 'light'] as const)('the projected total is amber in the %s sc
   );
 
   expect(listNodes(tree).find(({ props }) => props.text === '25 projected')?.props.color).toBe(
-    THEMES[scheme].colors.warning,
+    COLOR_THEMES[scheme].colors.warning,
   );
 });

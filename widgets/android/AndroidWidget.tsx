@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, type WidgetInfo } from 'react-native-android-widget';
 
-import { RADII, SPACING } from '@/constants/tokens';
+import { GAPS, RADII } from '@/constants/tokens';
 import type { WidgetSummary } from '@/types/widget';
 
 import { WIDGET_STYLE, type WidgetSize } from '../widgetStyle';
@@ -52,7 +52,7 @@ function MediumLayout(props: PartProps): ReactElement {
         width: 'match_parent',
         height: 'match_parent',
         flexDirection: 'row',
-        flexGap: SPACING.sm,
+        flexGap: GAPS.sm,
       }}
     >
       <SmallLayout {...props} />
@@ -68,7 +68,7 @@ function LargeLayout(props: PartProps): ReactElement {
   return (
     <FlexWidget style={{ width: 'match_parent', height: 'match_parent' }}>
       <SplitRow leading={<Overline {...props} />} trailing={<UpdatedText {...props} />} />
-      <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: SPACING.sm }}>
+      <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: GAPS.sm }}>
         <Headline {...props} />
         <Detail {...props} />
       </FlexWidget>
@@ -91,7 +91,7 @@ function AndroidWidget(props: PartProps): ReactElement {
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        padding: SPACING.md,
+        padding: GAPS.md,
         borderRadius: RADII.sheet,
         backgroundColor: colors.background,
       }}

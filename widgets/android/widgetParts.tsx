@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, TextWidget, type TextWidgetStyle } from 'react-native-android-widget';
 
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import type { WidgetSummary } from '@/types/widget';
 
 import { WIDGET_STYLE, type WidgetColors, type WidgetSize } from '../widgetStyle';
@@ -53,7 +53,7 @@ export function SplitRow({
         alignItems: 'center',
       }}
     >
-      <FlexWidget style={{ flex: 1, width: 0, marginRight: SPACING.xs }}>{leading}</FlexWidget>
+      <FlexWidget style={{ flex: 1, width: 0, marginRight: GAPS.xs }}>{leading}</FlexWidget>
       {trailing}
     </FlexWidget>
   );
@@ -145,7 +145,7 @@ function Columns({
         width: 'match_parent',
         ...(isStretched && STRETCH_STYLE),
         flexDirection: 'row',
-        flexGap: size === 'large' ? SPACING.lg : SPACING.sm,
+        flexGap: size === 'large' ? GAPS.lg : GAPS.sm,
       }}
     >
       <FlexWidget style={columnStyle}>{rows.slice(0, splitIndex)}</FlexWidget>
@@ -193,7 +193,7 @@ export function Matches({ summary, colors, size }: PartProps): ReactElement {
         style={{
           width: 'match_parent',
           height: SIZES.border,
-          marginVertical: size === 'large' ? SPACING.sm : SPACING.xxs,
+          marginVertical: size === 'large' ? GAPS.sm : GAPS.xxs,
           backgroundColor: colors.divider,
         }}
       />

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createContext, runInContext } from 'node:vm';
 
-import { THEMES } from '@/constants/themes';
+import { COLOR_THEMES } from '@/constants/colorThemes';
 import { listExpectedTexts, WIDGET_SUMMARIES } from '@/dev/testing/widgetSummaries';
 
 import { WIDGET_STYLE } from '../widgetStyle';
@@ -95,5 +95,5 @@ test.each(['dark', 'light'] as const)('the projected total is amber in the %s sc
       nodes.find(({ props }) => props.text === '25 projected'),
       'foregroundStyle',
     ),
-  ).toContain(THEMES[scheme].colors.warning);
+  ).toContain(COLOR_THEMES[scheme].colors.warning);
 });

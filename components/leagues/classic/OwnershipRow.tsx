@@ -6,7 +6,7 @@ import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { AppText } from '@/components/ui/AppText';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import type { PlayerOwnership } from '@/lib/domain/leagues/ownership';
 import { formatCount, formatSignedNumber } from '@/lib/format/numbers';
 import type { Player } from '@/types/player';
@@ -86,9 +86,9 @@ const styles = StyleSheet.create({
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    gap: GAPS.sm,
+    paddingHorizontal: GAPS.md,
+    paddingVertical: GAPS.sm,
   },
-  player: { flex: 1, marginLeft: SPACING.xs },
+  player: { flex: 1, marginLeft: GAPS.xs },
 });

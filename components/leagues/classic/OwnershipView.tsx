@@ -5,7 +5,7 @@ import { DataFallback } from '@/components/shell/DataFallback';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChip } from '@/components/ui/FilterChip';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { ClassicLeague } from '@/hooks/leagues/useClassicLeague';
 import { useGame } from '@/hooks/useGame';
 import {
@@ -99,6 +99,6 @@ export function OwnershipView({ classic, ownEntryId }: OwnershipViewProps): Reac
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  explanation: { paddingBottom: SPACING.sm },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAPS.sm },
+  explanation: { paddingBottom: GAPS.sm },
 });

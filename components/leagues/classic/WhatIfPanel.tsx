@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FilterChip } from '@/components/ui/FilterChip';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { ClassicTable } from '@/hooks/leagues/useClassicLeague';
 import { useGame } from '@/hooks/useGame';
 import { getPlayerName } from '@/lib/domain/game/gameIndex';
@@ -87,9 +87,9 @@ export function WhatIfPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.xs },
-  hint: { paddingVertical: SPACING.xs },
-  events: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  panel: { gap: GAPS.xs },
+  hint: { paddingVertical: GAPS.xs },
+  events: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAPS.sm },
+  buttons: { flexDirection: 'row', gap: GAPS.sm },
   addButton: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import { GroupedRow } from '@/components/ui/GroupedRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetList } from '@/components/ui/SheetList';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { usePlayerFilter } from '@/hooks/stats/usePlayerFilter';
 import { useGame } from '@/hooks/useGame';
 import { calculateOwnership, type PlayerOwnership } from '@/lib/domain/leagues/ownership';
@@ -122,9 +122,9 @@ export function WhatIfSheet({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  row: { paddingHorizontal: GAPS.md, paddingTop: GAPS.md, paddingBottom: GAPS.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAPS.sm },
   name: { flexGrow: 1 },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: GAPS.sm },
   button: { flex: 1 },
 });

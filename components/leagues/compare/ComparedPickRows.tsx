@@ -6,9 +6,9 @@ import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import { useGame } from '@/hooks/useGame';
-import { createThemedStyles } from '@/hooks/useTheme';
 import type { ComparedPick } from '@/lib/domain/leagues/teamComparison';
 import { formatCount, formatInteger } from '@/lib/format/numbers';
 
@@ -27,7 +27,7 @@ interface PickCellProps {
 }
 
 function PickCell({ pick, ownerName, isMirrored = false }: PickCellProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const { playersById } = useGame();
   const player = pick && playersById.get(pick.playerId);
   if (!pick || !player) return <View style={styles.cell} />;
@@ -88,7 +88,7 @@ export function OpposedPickRows({
   firstName,
   secondName,
 }: OpposedPickRowsProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <RowGroup>
       {Array.from({ length: Math.max(firstPicks.length, secondPicks.length) }, (_, index) => (
@@ -103,7 +103,7 @@ export function OpposedPickRows({
 }
 
 export function SharedPickRows({ picks }: { picks: readonly ComparedPick[] }): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <RowGroup>
       {picks.map((pick) => (
@@ -115,18 +115,18 @@ export function SharedPickRows({ picks }: { picks: readonly ComparedPick[] }): R
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
   cell: {
     flex: 1,
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs + SPACING.xxs,
-    paddingHorizontal: SPACING.sm + SPACING.xxs,
-    paddingVertical: SPACING.xs,
+    gap: GAPS.xs + GAPS.xxs,
+    paddingHorizontal: GAPS.sm + GAPS.xxs,
+    paddingVertical: GAPS.xs,
   },
   mirrored: { flexDirection: 'row-reverse' },
   name: { flex: 1 },
-  divider: { width: SIZES.border, marginVertical: SPACING.sm, backgroundColor: colors.outline },
+  divider: { width: SIZES.border, marginVertical: GAPS.sm, backgroundColor: colors.outline },
 }));

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { DataFallback } from '@/components/shell/DataFallback';
 import { navigateBack } from '@/components/shell/navigation';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useLeagueTeams } from '@/hooks/leagues/useLeagueTeams';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useEntryScore } from '@/hooks/useEntryScore';
@@ -70,7 +70,7 @@ function TeamCompare({
 
   return (
     <ScreenShell
-      header={<ScreenHeader overline={league.name} title="Team Compare" onBack={navigateBack} />}
+      header={<TitleBar overline={league.name} title="Team Compare" onBack={navigateBack} />}
       onRefresh={status.refresh}
       isRefreshing={status.isRefreshing}
     >

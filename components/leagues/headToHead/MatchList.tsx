@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import type { DataStatus } from '@/hooks/useDataStatus';
 import { formatInteger } from '@/lib/format/numbers';
 import type { LiveMatch, LiveMatchSide } from '@/types/leagueTable';
@@ -109,10 +109,10 @@ const styles = StyleSheet.create({
     minHeight: SIZES.button,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    gap: GAPS.md,
+    paddingHorizontal: GAPS.md,
+    paddingVertical: GAPS.sm,
   },
   side: { flex: 1 },
-  score: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  score: { flexDirection: 'row', alignItems: 'center', gap: GAPS.xs },
 });

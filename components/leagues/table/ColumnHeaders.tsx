@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 
 /** The two figure columns of every league list. */
 export const columnStyles = StyleSheet.create({
@@ -35,9 +35,9 @@ export function ColumnHeaders({ label, minorLabel, majorLabel }: ColumnLabels): 
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md + SIZES.border,
-    paddingVertical: SPACING.xs,
+    gap: GAPS.sm,
+    paddingHorizontal: GAPS.md + SIZES.border,
+    paddingVertical: GAPS.xs,
   },
   label: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/components/shell/navigation';
 import { IconButton } from '@/components/ui/IconButton';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useLeagueGameweekId } from '@/hooks/leagues/useLeaguePages';
 import type { TeamSelection } from '@/hooks/leagues/useTeamSelection';
 import { formatGameweekOverline } from '@/lib/format/labels';
@@ -18,7 +18,7 @@ interface LeagueHeaderProps {
 export function LeagueHeader({ league, isLive, selection }: LeagueHeaderProps): ReactElement {
   const gameweekId = useLeagueGameweekId(league);
   return (
-    <ScreenHeader
+    <TitleBar
       overline={
         gameweekId === null
           ? `Starts in Gameweek ${league.firstGameweek}`

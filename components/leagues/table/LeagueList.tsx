@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { FadeIn } from '@/components/ui/FadeIn';
 import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { DataStatus } from '@/hooks/useDataStatus';
 
 /** Rows change order on a poll, and the scroll position must not follow them. */
@@ -30,4 +30,4 @@ export function LeagueList<Item>({
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingBottom: GAPS.lg } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { TeamSelection } from '@/hooks/leagues/useTeamSelection';
 import type { DataStatus } from '@/hooks/useDataStatus';
 import { useActiveTeam } from '@/hooks/useGame';
@@ -76,6 +76,6 @@ export function LeagueTable<Row extends { standing: { entryId: number | null } }
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm },
-  pinned: { paddingBottom: SPACING.sm },
+  header: { gap: GAPS.sm },
+  pinned: { paddingBottom: GAPS.sm },
 });

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import type { DataStatus } from '@/hooks/useDataStatus';
 import type { LeagueMember } from '@/types/league';
 
@@ -51,4 +51,4 @@ export function TableFooter({
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: SPACING.sm, paddingTop: SPACING.sm } });
+const styles = StyleSheet.create({ footer: { gap: GAPS.sm, paddingTop: GAPS.sm } });

@@ -8,9 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { RankMovement } from '@/components/ui/RankMovement';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Tone } from '@/constants/themes';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import type { Tone } from '@/constants/colorThemes';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import { CHIP_ABBREVIATIONS } from '@/lib/format/labels';
 import { formatInteger } from '@/lib/format/numbers';
 import type { ChipName } from '@/types/game';
@@ -44,7 +44,7 @@ interface TableRowProps extends TableRowContent {
 }
 
 function Checkbox({ isChecked }: { isChecked: boolean }): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return isChecked ? (
     <Icon name="circle-check" tone="primary" size={SIZES.iconLarge} />
   ) : (
@@ -54,7 +54,7 @@ function Checkbox({ isChecked }: { isChecked: boolean }): ReactElement {
 
 export const TableRow = memo(function TableRow(props: TableRowProps): ReactElement {
   const { entryId, rank, chip, transferPointsCost, isSelected } = props;
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <GroupedRow isFirst={props.isFirst} isLast={props.isLast} isHighlighted={props.isOwn}>
       <Touchable
@@ -111,19 +111,19 @@ export const TableRow = memo(function TableRow(props: TableRowProps): ReactEleme
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   row: {
     minHeight: SIZES.button,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.sm,
-    paddingRight: SPACING.md,
-    paddingVertical: SPACING.sm,
+    gap: GAPS.sm,
+    paddingLeft: GAPS.sm,
+    paddingRight: GAPS.md,
+    paddingVertical: GAPS.sm,
   },
-  rank: { minWidth: SPACING.xxl, alignItems: 'center' },
+  rank: { minWidth: GAPS.xxl, alignItems: 'center' },
   team: { flex: 1 },
-  name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flexDirection: 'row', alignItems: 'center', gap: GAPS.xs },
   nameText: { flexShrink: 1 },
   emptyCheckbox: {
     width: SIZES.iconLarge,

@@ -11,7 +11,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { formatCount } from '@/lib/format/numbers';
 import type { Transfer } from '@/types/entry';
@@ -90,15 +90,15 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    gap: GAPS.sm,
+    paddingHorizontal: GAPS.md,
   },
   player: {
     flex: 1,
     minHeight: SIZES.row,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: GAPS.sm,
   },
   name: { flex: 1 },
 });

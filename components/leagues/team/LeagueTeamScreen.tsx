@@ -7,8 +7,8 @@ import { ScoreSummary } from '@/components/live/ScoreSummary';
 import { DataFallback } from '@/components/shell/DataFallback';
 import { navigateBack } from '@/components/shell/navigation';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useLeagueTeams } from '@/hooks/leagues/useLeagueTeams';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useEntryScore } from '@/hooks/useEntryScore';
@@ -37,7 +37,7 @@ function LeagueTeam({ entry, league, entryId, pageCount }: LeagueTeamProps): Rea
   return (
     <ScreenShell
       header={
-        <ScreenHeader
+        <TitleBar
           overline={managerName || league.name}
           isLive={isLive}
           title={teamName}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PROBLEM_DESCRIPTIONS } from '@/components/shell/problemDescriptions';
 import { Button } from '@/components/ui/Button';
 import { NoticeBar } from '@/components/ui/NoticeBar';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { useFollowTeam } from '@/hooks/leagues/useFollowTeam';
 
 interface RivalActionsProps {
@@ -47,6 +47,6 @@ export function RivalActions({ entryId, onCompare }: RivalActionsProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: GAPS.sm },
   button: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import type { Player } from '@/types/player';
 
@@ -49,7 +49,7 @@ export function ComparedPlayersHeader({ players }: { players: readonly Player[] 
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'stretch', alignItems: 'center', paddingVertical: SPACING.xs },
-  name: { maxWidth: '100%', marginTop: SPACING.xxs },
+  column: { flex: 1, alignSelf: 'stretch', alignItems: 'center', paddingVertical: GAPS.xs },
+  name: { maxWidth: '100%', marginTop: GAPS.xxs },
   flag: { alignItems: 'center' },
 });

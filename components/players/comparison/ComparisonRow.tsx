@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 
 const LABEL_WIDTH = 92;
 
@@ -38,10 +38,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
-    paddingVertical: SPACING.xs,
+    gap: GAPS.xs,
+    paddingLeft: GAPS.md,
+    paddingRight: GAPS.xs,
+    paddingVertical: GAPS.xs,
   },
   label: { width: LABEL_WIDTH },
 });

@@ -6,10 +6,10 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { IconButton } from '@/components/ui/IconButton';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Sheet } from '@/components/ui/Sheet';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { useProjections } from '@/hooks/advice/useProjections';
 import { useComparedPlayers } from '@/hooks/stats/useComparedPlayers';
 import { useUpcomingGameweekIds } from '@/hooks/stats/useUpcomingGameweekIds';
@@ -42,7 +42,7 @@ export function PlayerComparisonScreen(): ReactElement {
 
   const header = (
     <>
-      <ScreenHeader
+      <TitleBar
         overline="Players"
         title="Compare"
         onBack={navigateBack}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { formatStatValue, STAT_DESCRIPTIONS } from '@/components/players/statDescriptions';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { findBestValue, getStatValue, type StatId } from '@/lib/domain/players/playerStats';
 import type { Player } from '@/types/player';
 import type { Projections } from '@/types/projection';
@@ -36,7 +36,7 @@ function StatComparisonRow({
   players,
   projections,
 }: Omit<StatComparisonProps, 'statIds'> & { statId: StatId }): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const isCrowded = useIsNarrowScreen() && players.length > MAX_FULL_SIZE_PLAYER_COUNT;
   const { name, isEstimate } = STAT_DESCRIPTIONS[statId];
   const values = players.map((player) => getStatValue(statId, player, projections));
@@ -73,10 +73,10 @@ function StatComparisonRow({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   column: { flex: 1 },
   cell: {
-    minHeight: SIZES.chip - SPACING.xxs,
+    minHeight: SIZES.chip - GAPS.xxs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.sm,

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { GAPS, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 interface DetailLineProps {
   label: string;
@@ -20,7 +20,7 @@ export function DetailLine({
   isEstimate = false,
   isTotal = false,
 }: DetailLineProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const labelTone = isTotal ? 'default' : 'muted';
   return (
     <View
@@ -42,16 +42,16 @@ export function DetailLine({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.xs,
+    gap: GAPS.md,
+    paddingVertical: GAPS.xs,
   },
   total: {
-    marginTop: SPACING.xs,
-    paddingTop: SPACING.sm,
+    marginTop: GAPS.xs,
+    paddingTop: GAPS.sm,
     borderTopWidth: SIZES.border,
     borderTopColor: colors.outline,
   },

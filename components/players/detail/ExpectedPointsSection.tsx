@@ -7,11 +7,11 @@ import { Card } from '@/components/ui/Card';
 import { NoticeBar } from '@/components/ui/NoticeBar';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, RADII, SIZES } from '@/constants/tokens';
 import { useProjections } from '@/hooks/advice/useProjections';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useSeasonFixturesQuery } from '@/hooks/useGameQueries';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { formatCount, formatDecimal } from '@/lib/format/numbers';
 import {
   POINTS_SOURCES,
@@ -49,7 +49,7 @@ function ProjectionCard({
 }: {
   projection: PlayerProjection;
 }): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const [selectedGameweek, setSelectedGameweek] = useState<number | null>(null);
   const selected = gameweeks.find(({ gameweek }) => gameweek === selectedGameweek) ?? gameweeks[0];
   const totalText = `${formatDecimal(totalPoints, 1)} in ${formatCount(gameweeks.length, 'gameweek')}`;
@@ -116,8 +116,8 @@ export function ExpectedPointsSection({ playerId }: { playerId: number }): React
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  tabs: { flexDirection: 'row', gap: SPACING.xs, marginHorizontal: -SPACING.xs },
+const useThemedStyles = createThemedStyles(({ colors }) => ({
+  tabs: { flexDirection: 'row', gap: GAPS.xs, marginHorizontal: -GAPS.xs },
   tab: {
     flex: 1,
     minHeight: SIZES.row,
@@ -128,5 +128,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
   },
   selectedTab: { borderColor: colors.warning, backgroundColor: colors.warningTint },
-  assumptions: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  assumptions: { paddingTop: GAPS.md, paddingBottom: GAPS.xs },
 }));

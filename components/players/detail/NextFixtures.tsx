@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClubFixtureCells, FIXTURE_CELL_GAP } from '@/components/fixtures/ClubFixtureCells';
 import { AppText } from '@/components/ui/AppText';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import type { ClubSchedule } from '@/lib/domain/fixtures/clubSchedule';
 
 interface NextFixturesProps {
@@ -29,7 +29,7 @@ export function NextFixtures(props: NextFixturesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xs },
+  container: { gap: GAPS.xs },
   labels: { flexDirection: 'row', gap: FIXTURE_CELL_GAP },
   label: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { openPlayerComparison } from '@/components/players/navigation';
 import { AddToPlanButton } from '@/components/transfers/AddToPlanButton';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { useWatchlist } from '@/hooks/stats/useWatchlist';
 import { useGame } from '@/hooks/useGame';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -37,6 +37,6 @@ export function PlayerActions({ player }: { player: Player }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: GAPS.sm },
   primaryAction: { flex: 1 },
 });

@@ -7,10 +7,10 @@ import { navigateBack } from '@/components/shell/navigation';
 import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScreenShell } from '@/components/ui/ScreenShell';
 import { Stat } from '@/components/ui/Stat';
 import { StatRow } from '@/components/ui/StatRow';
+import { TitleBar } from '@/components/ui/TitleBar';
 import { SIZES } from '@/constants/tokens';
 import { useDataStatus } from '@/hooks/useDataStatus';
 import { useGame } from '@/hooks/useGame';
@@ -35,7 +35,7 @@ export function PlayerDetailScreen(): ReactElement {
   const player = useGame().playersById.get(Number(playerId));
   if (player) return <PlayerDetail key={player.id} player={player} />;
   return (
-    <ScreenShell header={<ScreenHeader title="Player" onBack={navigateBack} />}>
+    <ScreenShell header={<TitleBar title="Player" onBack={navigateBack} />}>
       <EmptyState
         icon="user-slash"
         tone="neutral"
@@ -52,7 +52,7 @@ function PlayerDetail({ player }: { player: Player }): ReactElement {
   const gameweekId = game.currentGameweek?.id ?? null;
   const status = useDataStatus(useScoreIndex(gameweekId).results);
   const header = (
-    <ScreenHeader
+    <TitleBar
       overline={`${getClub(game, player.clubId).name} · ${POSITION_LABELS[player.position]}`}
       title={player.fullName}
       onBack={navigateBack}

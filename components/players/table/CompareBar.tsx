@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { openPlayerComparison } from '@/components/players/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { useGame } from '@/hooks/useGame';
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/lib/domain/players/comparison';
 
@@ -42,9 +42,9 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    marginTop: -SPACING.sm,
-    marginBottom: SPACING.sm,
+    gap: GAPS.md,
+    marginTop: -GAPS.sm,
+    marginBottom: GAPS.sm,
   },
   texts: { flex: 1 },
 });

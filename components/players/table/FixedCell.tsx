@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { GAPS, SIZES } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 
 import type { TableLayout } from './tableLayout';
 
@@ -15,7 +15,7 @@ interface FixedCellProps {
 
 /** The first cell of a row. It stays in view, and is opaque to cover the cells that pass under it. */
 export function FixedCell({ children, layout, scrollOffset }: FixedCellProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   return (
     <Animated.View
       style={[styles.cell, { width: layout.nameWidth, transform: [{ translateX: scrollOffset }] }]}
@@ -25,16 +25,16 @@ export function FixedCell({ children, layout, scrollOffset }: FixedCellProps): R
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   cell: { zIndex: 1, alignSelf: 'stretch', backgroundColor: colors.surfaceRaised },
   divided: { borderRightWidth: SIZES.border, borderRightColor: colors.outline },
   content: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
+    gap: GAPS.sm,
+    paddingLeft: GAPS.md,
+    paddingRight: GAPS.xs,
     backgroundColor: colors.surface,
   },
 }));

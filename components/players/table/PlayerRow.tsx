@@ -8,11 +8,11 @@ import { PlayerShirt } from '@/components/shell/PlayerShirt';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Tone } from '@/constants/themes';
-import { SIZES, SPACING } from '@/constants/tokens';
+import type { Tone } from '@/constants/colorThemes';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { TYPOGRAPHY } from '@/constants/typography';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import { useGame } from '@/hooks/useGame';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { getStatValue, type StatId } from '@/lib/domain/players/playerStats';
 import type { Player } from '@/types/player';
 import type { Projections } from '@/types/projection';
@@ -47,7 +47,7 @@ export const PlayerRow = memo(function PlayerRow({
   isChecked,
   onPress,
 }: PlayerRowProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const game = useGame();
   const cells = layout.columns.map((column) => ({
     ...column,
@@ -105,9 +105,9 @@ export const PlayerRow = memo(function PlayerRow({
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   row: {
-    minHeight: SIZES.row + SPACING.xs,
+    minHeight: SIZES.row + GAPS.xs,
     flexDirection: 'row',
     alignItems: 'center',
     borderBottomWidth: SIZES.border,
@@ -121,7 +121,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: SIZES.border,
     borderColor: colors.onSurfaceVariant,
   },
-  titles: { flex: 1, paddingVertical: SPACING.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  titles: { flex: 1, paddingVertical: GAPS.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: GAPS.xs },
   shrinking: { flexShrink: 1 },
 }));

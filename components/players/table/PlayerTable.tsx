@@ -7,12 +7,12 @@ import { SortHeader } from '@/components/stats/SortHeader';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ThemedRefreshControl } from '@/components/ui/ThemedRefreshControl';
-import { RADII, SCREEN_MARGIN, SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, RADII, SCREEN_MARGIN, SIZES } from '@/constants/tokens';
 import { useProjections } from '@/hooks/advice/useProjections';
 import type { PlayerSort } from '@/hooks/stats/usePlayerSort';
+import { createThemedStyles } from '@/hooks/useColorTheme';
 import type { DataStatus } from '@/hooks/useDataStatus';
 import { useDenseFontScale } from '@/hooks/useDenseFontScale';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { sortPlayers } from '@/lib/domain/players/playerSort';
 import { getStatValue, type StatId } from '@/lib/domain/players/playerStats';
 import { formatCount } from '@/lib/format/numbers';
@@ -45,7 +45,7 @@ export function PlayerTable({
   scrollResetKey,
   status,
 }: PlayerTableProps): ReactElement {
-  const styles = useStyles();
+  const styles = useThemedStyles();
   const projections = useProjections();
   const fontScale = useDenseFontScale();
   const viewportWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + SIZES.border);
@@ -140,10 +140,10 @@ export function PlayerTable({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useThemedStyles = createThemedStyles(({ colors }) => ({
   card: {
     flex: 1,
-    marginBottom: SPACING.sm,
+    marginBottom: GAPS.sm,
     backgroundColor: colors.surfaceRaised,
     borderWidth: SIZES.border,
     borderColor: colors.outline,

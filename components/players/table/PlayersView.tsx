@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
-import { SPACING } from '@/constants/tokens';
+import { GAPS } from '@/constants/tokens';
 import { usePlayerFilter } from '@/hooks/stats/usePlayerFilter';
 import { usePlayerSort } from '@/hooks/stats/usePlayerSort';
 import { useWatchlist } from '@/hooks/stats/useWatchlist';
@@ -126,7 +126,7 @@ export function PlayersView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: GAPS.sm },
   search: { flex: 1 },
   empty: { flexGrow: 1 },
 });

@@ -1,11 +1,11 @@
 import { STAT_DESCRIPTIONS } from '@/components/players/statDescriptions';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import type { StatId } from '@/lib/domain/players/playerStats';
 
 const MIN_NAME_WIDTH = 136;
 const SCROLLING_NAME_WIDTH = 152;
 const WIDE_COLUMN_WIDTH = 54;
-const END_PADDING = SPACING.md;
+const END_PADDING = GAPS.md;
 
 export interface TableLayout {
   nameWidth: number;

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
-import { THEMES } from '@/constants/themes';
+import { COLOR_THEMES } from '@/constants/colorThemes';
 import { renderApp } from '@/dev/testing/renderApp';
 import { setUpFakeServer } from '@/dev/testing/setUpFakeServer';
 
@@ -17,6 +17,8 @@ test.each(['dark', 'light'] as const)(
 
     act(() => runtime.stores.appearance.setState({ appearance }));
 
-    expect(setBackgroundColorAsync).toHaveBeenLastCalledWith(THEMES[appearance].colors.background);
+    expect(setBackgroundColorAsync).toHaveBeenLastCalledWith(
+      COLOR_THEMES[appearance].colors.background,
+    );
   },
 );

@@ -1,4 +1,4 @@
-import { THEMES } from './themes';
+import { COLOR_THEMES } from './colorThemes';
 
 const MIN_CONTRAST_RATIO = 4.5;
 
@@ -36,7 +36,7 @@ test('calculateContrastRatio returns 21 for black on white', () => {
   expect(calculateContrastRatio('#000000', ['#FFFFFF'])).toBeCloseTo(21);
 });
 
-describe.each(Object.values(THEMES))('$name theme', (theme) => {
+describe.each(Object.values(COLOR_THEMES))('$name theme', (theme) => {
   const { colors } = theme;
   const cardLayers = [colors.backgroundEnd, colors.surface];
   const backgrounds = {

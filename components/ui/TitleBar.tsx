@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/tokens';
+import { GAPS, SIZES } from '@/constants/tokens';
 import { useDenseFontScale } from '@/hooks/useDenseFontScale';
 
 import { AppText } from './AppText';
@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 /** A longer title would not fit one line between the buttons of a 360 pt screen. */
 const MAX_FULL_SIZE_TITLE_LENGTH = 16;
 
-interface ScreenHeaderProps {
+interface TitleBarProps {
   title: string;
   overline?: string;
   isLive?: boolean;
@@ -25,7 +25,7 @@ interface ScreenHeaderProps {
   right?: ReactNode;
 }
 
-export function ScreenHeader({
+export function TitleBar({
   title,
   overline,
   isLive = false,
@@ -34,7 +34,7 @@ export function ScreenHeader({
   titleHint,
   titleLineCount = 2,
   right,
-}: ScreenHeaderProps): ReactElement {
+}: TitleBarProps): ReactElement {
   const isTitleLong = title.length * useDenseFontScale() > MAX_FULL_SIZE_TITLE_LENGTH;
   const titleBlock = (
     <>
@@ -81,8 +81,8 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: GAPS.md },
   titleBlock: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: GAPS.sm },
   text: { flexShrink: 1 },
 });

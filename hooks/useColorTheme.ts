@@ -1,27 +1,27 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { THEMES, type Theme } from '@/constants/themes';
+import { COLOR_THEMES, type ColorTheme } from '@/constants/colorThemes';
 
-export const ThemeContext = createContext<Theme>(THEMES.dark);
+export const ThemeContext = createContext<ColorTheme>(COLOR_THEMES.dark);
 
-export function useTheme(): Theme {
+export function useColorTheme(): ColorTheme {
   return useContext(ThemeContext);
 }
 
 /** Returns a hook that gives the style sheet of the current theme. Each sheet is created once. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  createStyles: (theme: Theme) => Styles,
+  createStyles: (theme: ColorTheme) => Styles,
 ): () => Styles {
-  const stylesByTheme = new Map<Theme, Styles>();
+  const stylesByTheme = new Map<ColorTheme, Styles>();
 
-  function getStyles(theme: Theme): Styles {
+  function getStyles(theme: ColorTheme): Styles {
     const styles = stylesByTheme.get(theme) ?? StyleSheet.create(createStyles(theme));
     stylesByTheme.set(theme, styles);
     return styles;
   }
 
-  return function useStyles(): Styles {
-    return getStyles(useTheme());
+  return function useThemedStyles(): Styles {
+    return getStyles(useColorTheme());
   };
 }

@@ -42,11 +42,11 @@ const DARK_COLORS = {
   pitchOutline: 'rgba(190, 230, 200, 0.24)',
 };
 
-type ThemeColors = typeof DARK_COLORS;
+type ColorRoles = typeof DARK_COLORS;
 
 // The tints are opaque (14% over white) and `primaryText` is darker than `primary`, so that
 // coloured text reaches a contrast of 4.5 on the tints and on `backgroundEnd`.
-const LIGHT_COLORS: ThemeColors = {
+const LIGHT_COLORS: ColorRoles = {
   background: '#F5F6F2',
   backgroundEnd: '#EDF1EA',
   surface: '#FFFFFF',
@@ -77,9 +77,9 @@ const LIGHT_COLORS: ThemeColors = {
   pitchOutline: 'rgba(21, 128, 61, 0.45)',
 };
 
-export interface Theme {
+export interface ColorTheme {
   name: 'dark' | 'light';
-  colors: ThemeColors;
+  colors: ColorRoles;
   tones: Record<Tone, string>;
   statuses: Record<StatusTone, ColorPair>;
   /** Indexed by fixture difficulty minus 1. */
@@ -89,11 +89,11 @@ export interface Theme {
 }
 
 function createTheme(
-  name: Theme['name'],
-  colors: ThemeColors,
+  name: ColorTheme['name'],
+  colors: ColorRoles,
   namePlateColor: string,
   mediumDifficultyColor: string,
-): Theme {
+): ColorTheme {
   const darkText = DARK_COLORS.background;
   return {
     name,
@@ -136,7 +136,7 @@ function createTheme(
   };
 }
 
-export const THEMES: Record<Theme['name'], Theme> = {
+export const COLOR_THEMES: Record<ColorTheme['name'], ColorTheme> = {
   dark: createTheme('dark', DARK_COLORS, '#080D0A', '#39463E'),
   light: createTheme('light', LIGHT_COLORS, '#FFFFFF', '#D9DFD8'),
 };
