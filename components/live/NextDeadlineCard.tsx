@@ -6,7 +6,7 @@ import { StatRow } from '@/components/ui/StatRow';
 import { useGame } from '@/hooks/useGame';
 import { useNowMs } from '@/hooks/useNowMs';
 import { findNextGameweek } from '@/lib/domain/game/gameweeks';
-import { formatCountdown, formatDayAndTime } from '@/lib/format/times';
+import { formatDayAndTime, formatTimeRemaining } from '@/lib/format/times';
 
 /** Renders nothing after the season's last deadline. */
 export function NextDeadlineCard(): ReactElement | null {
@@ -28,7 +28,7 @@ export function NextDeadlineCard(): ReactElement | null {
           size="small"
           align="right"
           tone={remainingMs > 0 ? 'primary' : 'muted'}
-          value={remainingMs > 0 ? formatCountdown(remainingMs) : 'Passed'}
+          value={remainingMs > 0 ? formatTimeRemaining(remainingMs) : 'Passed'}
         />
       </StatRow>
     </Card>

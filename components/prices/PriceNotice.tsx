@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { NoticeBar } from '@/components/ui/NoticeBar';
 import type { PriceContext } from '@/lib/domain/prices/pricePrediction';
-import { formatCountdown, formatDayAndTime } from '@/lib/format/times';
+import { formatDayAndTime, formatTimeRemaining } from '@/lib/format/times';
 
 function describeSchedule({ changeTimesMs, frozenUntilMs, nowMs }: PriceContext): string {
   if (frozenUntilMs !== null) return `No changes before ${formatDayAndTime(frozenUntilMs, nowMs)}`;
   const [nextTimeMs] = changeTimesMs;
   if (nextTimeMs === undefined) return 'Changes overnight';
   return nextTimeMs > nowMs
-    ? `Next change in ${formatCountdown(nextTimeMs - nowMs)}`
+    ? `Next change in ${formatTimeRemaining(nextTimeMs - nowMs)}`
     : 'Awaiting new prices';
 }
 

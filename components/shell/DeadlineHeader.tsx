@@ -5,7 +5,7 @@ import { TitleBar } from '@/components/ui/TitleBar';
 import { useGame } from '@/hooks/useGame';
 import { useNowMs } from '@/hooks/useNowMs';
 import { findNextGameweek } from '@/lib/domain/game/gameweeks';
-import { formatCountdown } from '@/lib/format/times';
+import { formatTimeRemaining } from '@/lib/format/times';
 import type { Gameweek } from '@/types/game';
 
 import { SettingsButton } from './SettingsButton';
@@ -14,7 +14,7 @@ function describeDeadline(gameweek: Gameweek | null, nowMs: number): string {
   if (!gameweek) return 'No more deadlines';
   const { id, deadlineMs } = gameweek;
   if (deadlineMs <= nowMs) return `GW ${id} deadline passed`;
-  return `GW ${id} deadline · ${format(deadlineMs, 'EEE HH:mm')} · ${formatCountdown(deadlineMs - nowMs)}`;
+  return `GW ${id} deadline · ${format(deadlineMs, 'EEE HH:mm')} · ${formatTimeRemaining(deadlineMs - nowMs)}`;
 }
 
 /** A tab's header with the next deadline and its countdown. */

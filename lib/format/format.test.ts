@@ -7,7 +7,7 @@ import {
   formatPrice,
   formatSignedNumber,
 } from './numbers';
-import { formatCountdown, formatDayAndTime, formatRelativeTime } from './times';
+import { formatDayAndTime, formatRelativeTime, formatTimeRemaining } from './times';
 
 test.each([
   [formatInteger, 1264, '1,264'],
@@ -19,9 +19,9 @@ test.each([
   [formatByteCount, 1_240_000, '1.2 MB'],
   [formatOrdinal, 22, '22nd'],
   [formatOrdinal, 1013, '1,013th'],
-  [formatCountdown, 6 * DAY_MS + 18 * HOUR_MS, '6d 18h'],
-  [formatCountdown, 185 * MINUTE_MS, '3h 5m'],
-  [formatCountdown, -1, '0m'],
+  [formatTimeRemaining, 6 * DAY_MS + 18 * HOUR_MS, '6d 18h'],
+  [formatTimeRemaining, 185 * MINUTE_MS, '3h 5m'],
+  [formatTimeRemaining, -1, '0m'],
 ])('%p formats %d as %s', (formatValue, value, expectedText) => {
   expect(formatValue(value)).toBe(expectedText);
 });

@@ -27,7 +27,7 @@ export function formatTimeOrDay(timeMs: number, nowMs: number): string {
 }
 
 /** "6d 18h", "3h 5m" or "12m", rounded down. */
-export function formatCountdown(durationMs: number): string {
+export function formatTimeRemaining(durationMs: number): string {
   const remainingMs = Math.max(0, durationMs);
   const days = Math.floor(remainingMs / DAY_MS);
   const hours = Math.floor((remainingMs % DAY_MS) / HOUR_MS);
