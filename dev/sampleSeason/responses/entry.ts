@@ -12,7 +12,7 @@ import {
 import { SAMPLE_ENTRY_IDS } from '../sampleIds';
 import type { Snapshot } from '../snapshot';
 import { calculateTeamValue } from './entryHistory';
-import { findRank, formatJoinedTime, formatLeague } from './standings';
+import { findRank, formatJoinedTime, formatLeagueFields } from './standings';
 
 /** `gameweekOffset` is 0 for the current rank and 1 for the previous one. 0 means unranked. */
 function getRank(snapshot: Snapshot, entry: Entry, league: League, gameweekOffset: number): number {
@@ -43,7 +43,7 @@ function formatMembership(snapshot: Snapshot, entry: Entry, league: League): obj
     total: sumNetPoints(snapshot, entry, league.startGameweek, snapshot.currentGameweek),
   };
   return {
-    ...formatLeague(snapshot, league),
+    ...formatLeagueFields(snapshot, league),
     short_name: league === OVERALL_LEAGUE ? 'overall' : null,
     cup_qualified: null,
     featured_entry_ids: [],

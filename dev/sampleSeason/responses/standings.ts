@@ -35,7 +35,7 @@ export function formatJoinedTime({ season }: Snapshot, startGameweek: number): s
   return formatPreciseTimestamp(getDeadlineMs(season.firstSaturdayMs, startGameweek) - leadTimeMs);
 }
 
-export function formatLeague(snapshot: Snapshot, league: League): object {
+export function formatLeagueFields(snapshot: Snapshot, league: League): object {
   const isSystem = league === OVERALL_LEAGUE;
   return {
     id: league.id,
@@ -75,7 +75,7 @@ function formatStandings(
     new_entries: createPage(newEntries, pages.newEntries),
     last_updated_data:
       hasStarted && league.scoring === 'c' ? formatTimestamp(snapshot.nowMs) : null,
-    league: formatLeague(snapshot, league),
+    league: formatLeagueFields(snapshot, league),
     standings: createPage(rows, pages.standings),
   };
 }
