@@ -12,7 +12,7 @@ interface ReportModule {
   createReport: (recording: Recording) => object[] | Promise<object[]>;
 }
 
-async function printReport(): Promise<number> {
+async function writeReportRows(): Promise<number> {
   const [reportName, directory, ...extraArguments] = process.argv.slice(2);
   const reportNames = listModuleNames(REPORT_DIRECTORY);
   if (!reportName || !directory || extraArguments.length > 0) {
@@ -38,4 +38,4 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   if (error.code !== 'EPIPE') throw error;
 });
 
-runCommand(printReport);
+runCommand(writeReportRows);
