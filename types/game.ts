@@ -11,7 +11,6 @@ const chipWindowSchema = z.object({
   firstGameweek: z.number(),
   lastGameweek: z.number(),
 });
-export type ChipWindow = z.infer<typeof chipWindowSchema>;
 
 const clubSchema = z.object({
   id: z.number(),

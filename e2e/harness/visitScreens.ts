@@ -44,7 +44,7 @@ const SCREEN_VISITS: ScreenVisit[] = [
 ];
 
 /** Taps the first control with `label` on the focused screen. Unfocused screens stay mounted. */
-export async function tapControl(page: Page, label: Label): Promise<void> {
+async function tapControl(page: Page, label: Label): Promise<void> {
   const focusedElements = page.locator(':visible:not([aria-hidden="true"] *)');
   await page.getByLabel(label, { exact: true }).and(focusedElements).first().tap();
   await waitForAnimations(page);
