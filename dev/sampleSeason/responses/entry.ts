@@ -15,7 +15,12 @@ import { calculateTeamValue } from './entryHistory';
 import { findRank, formatJoinedTime, formatLeagueFields } from './standings';
 
 /** `gameweekOffset` is 0 for the current rank and 1 for the previous one. 0 means unranked. */
-function getRank(snapshot: Snapshot, entry: Entry, league: League, gameweekOffset: number): number {
+function getLeagueRank(
+  snapshot: Snapshot,
+  entry: Entry,
+  league: League,
+  gameweekOffset: number,
+): number {
   const gameweek = snapshot.currentGameweek - gameweekOffset;
   if (league === OVERALL_LEAGUE) return getOverallRank(snapshot, entry, gameweek);
   const rows =
@@ -26,8 +31,8 @@ function getRank(snapshot: Snapshot, entry: Entry, league: League, gameweekOffse
 }
 
 function formatMembership(snapshot: Snapshot, entry: Entry, league: League): object {
-  const rank = getRank(snapshot, entry, league, 0);
-  const lastRank = getRank(snapshot, entry, league, 1);
+  const rank = getLeagueRank(snapshot, entry, league, 0);
+  const lastRank = getLeagueRank(snapshot, entry, league, 1);
   const memberCount = league === OVERALL_LEAGUE ? TOTAL_ENTRY_COUNT : league.memberIds.length;
   const rankCount = rank > 0 ? memberCount : null;
   const percentileRank = rank > 0 ? getPercentileRank(rank, memberCount) : null;
