@@ -37,7 +37,7 @@ test('a review names what has changed, and a double click sends one POST', async
 
   await page.getByRole('button', { name: 'Confirm for −8 points' }).dblclick();
 
-  await page.getByText('Transfers made').waitFor();
+  await page.getByRole('heading', { name: 'Transfers made' }).waitFor();
   expect(server.findRequests('transfers/', 'POST')).toHaveLength(1);
   await saveScreenshot(page, 'submit-made');
 });
@@ -71,6 +71,6 @@ test('an unknown outcome is resolved after a reload', async () => {
 
   await page.getByRole('button', { name: 'Check', exact: true }).tap();
 
-  await page.getByText('Transfers made').waitFor();
+  await page.getByRole('heading', { name: 'Transfers made' }).waitFor();
   expect(server.findRequests('transfers/', 'POST')).toHaveLength(1);
 });
