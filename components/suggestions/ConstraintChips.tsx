@@ -12,7 +12,7 @@ import type { Projections } from '@/types/projection';
 
 import { PlayerSelectionSheet } from './PlayerSelectionSheet';
 
-export type PlayerConstraints = Pick<SuggestionRequest, 'keptIds' | 'excludedIds'>;
+export type PlayerConstraints = Pick<SuggestionRequest, 'retainedIds' | 'excludedIds'>;
 
 interface ConstraintChipsProps {
   state: SquadState;
@@ -28,7 +28,11 @@ interface Selection {
 }
 
 const TEXTS = {
-  keptIds: { title: 'Keep players', overline: 'Never suggested for sale', countLabel: 'Keeping' },
+  retainedIds: {
+    title: 'Keep players',
+    overline: 'Never suggested for sale',
+    countLabel: 'Keeping',
+  },
   excludedIds: {
     title: 'Exclude players',
     overline: 'Never suggested to buy',
@@ -51,7 +55,7 @@ export function ConstraintChips({
   function openSelection(field: keyof PlayerConstraints): void {
     const memberIds = new Set(state.members.map(({ playerId }) => playerId));
     const isListed = ({ id, isSelectable }: Player): boolean =>
-      field === 'keptIds' ? memberIds.has(id) : isSelectable && !memberIds.has(id);
+      field === 'retainedIds' ? memberIds.has(id) : isSelectable && !memberIds.has(id);
     const purchaseIds = new Set(
       suggestions.flatMap(({ steps }) => steps[0]?.moves.map(({ inId }) => inId) ?? []),
     );
@@ -82,7 +86,7 @@ export function ConstraintChips({
   return (
     <>
       <ChipRow>
-        {renderChip('keptIds', 'lock')}
+        {renderChip('retainedIds', 'lock')}
         {renderChip('excludedIds', 'ban')}
       </ChipRow>
       {selection && (

@@ -14,7 +14,7 @@ interface SuggestSheetProps {
   onPlanCreated?: () => void;
 }
 
-const NO_CONSTRAINTS: PlayerConstraints = { keptIds: [], excludedIds: [] };
+const NO_CONSTRAINTS: PlayerConstraints = { retainedIds: [], excludedIds: [] };
 
 /** Does no work while closed, but remembers each team's kept and excluded players. */
 export function SuggestSheet({ isOpen, ...sheetProps }: SuggestSheetProps): ReactElement | null {

@@ -15,13 +15,13 @@ function revertFreeHit(freeHitPicks: EntryPicks, transfers: readonly Transfer[])
   const getNetPurchaseCount = (playerId: number): number =>
     transfers.filter(({ inId }) => inId === playerId).length -
     transfers.filter(({ outId }) => outId === playerId).length;
-  const keptIds = freeHitPicks.picks
+  const retainedIds = freeHitPicks.picks
     .map(({ playerId }) => playerId)
     .filter((playerId) => getNetPurchaseCount(playerId) === 0);
   const soldIds = transfers
     .map(({ outId }) => outId)
     .filter((playerId) => getNetPurchaseCount(playerId) < 0);
-  const playerIds = [...new Set([...keptIds, ...soldIds])];
+  const playerIds = [...new Set([...retainedIds, ...soldIds])];
   if (playerIds.length !== freeHitPicks.picks.length) {
     throw new Error(
       `The transfers of entryId=${freeHitPicks.entryId} do not revert its free hit: expected ${freeHitPicks.picks.length} players, received ${playerIds.length}`,

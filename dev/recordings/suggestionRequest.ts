@@ -15,5 +15,5 @@ export function readSuggestionRequest(
   const inputs = { ...readProjectionInputs(recording), firstGameweek: state.gameweek };
   const projections = calculateProjections(inputs);
   const game = recording.readGame();
-  return { game, projections, state, chip: null, keptIds: [], excludedIds: [] };
+  return { game, projections, state, chip: null, retainedIds: [], excludedIds: [] };
 }

@@ -20,7 +20,7 @@ export interface PlayerSpec extends Partial<Player> {
 }
 
 interface RequestOptions extends Partial<
-  Pick<SuggestionRequest, 'chip' | 'keptIds' | 'excludedIds'>
+  Pick<SuggestionRequest, 'chip' | 'retainedIds' | 'excludedIds'>
 > {
   /** Ids 1 to 15 override squad members. Any other id is a player on the market. */
   players?: PlayerSpec[];
@@ -97,7 +97,7 @@ export function createSuggestionRequest({
       ...state,
     },
     chip: null,
-    keptIds: [],
+    retainedIds: [],
     excludedIds: [],
     ...overrides,
   };

@@ -48,12 +48,12 @@ function listLineupRules(picks: ManagedPick[], findElement: FindElement): Rule[]
   const isOrderValid =
     String(starterTypes) === String([...starterTypes].sort()) &&
     types[STARTER_COUNT] === POSITION_RULES.GKP.elementType;
-  const armbandPicks = picks.filter((pick) => pick.isCaptain || pick.isViceCaptain);
+  const captaincyPicks = picks.filter((pick) => pick.isCaptain || pick.isViceCaptain);
   const isCaptaincyValid =
-    armbandPicks.length === 2 &&
-    armbandPicks.filter((pick) => pick.isCaptain).length === 1 &&
-    armbandPicks.filter((pick) => pick.isViceCaptain).length === 1 &&
-    armbandPicks.every((pick) => picks.indexOf(pick) < STARTER_COUNT);
+    captaincyPicks.length === 2 &&
+    captaincyPicks.filter((pick) => pick.isCaptain).length === 1 &&
+    captaincyPicks.filter((pick) => pick.isViceCaptain).length === 1 &&
+    captaincyPicks.every((pick) => picks.indexOf(pick) < STARTER_COUNT);
   return [
     [!isFormationValid, 'picks_formation_invalid', 'The formation is not valid'],
     [!isOrderValid, 'picks_order_invalid', 'Order the starters by type, with a goalkeeper at 12'],

@@ -15,10 +15,10 @@ export function deriveManagerSquadState(
   publicState: SquadState | null,
 ): SquadState {
   const { picks: members, bankTenths, freeTransferLimit, activeChip } = myTeam;
-  const keptFreeTransferCount = isTransferChip(activeChip)
+  const retainedFreeTransferCount = isTransferChip(activeChip)
     ? (publicState?.freeTransferCount ?? 1)
     : null;
-  const freeTransferCount = freeTransferLimit ?? keptFreeTransferCount;
+  const freeTransferCount = freeTransferLimit ?? retainedFreeTransferCount;
   const isUnchanged = myTeam.madeTransferCount === 0 && !isTransferChip(activeChip);
 
   return {

@@ -99,7 +99,7 @@ function* expandPlan(
   const moveSearch = {
     squad: plan.squad,
     pool,
-    keptIds: search.keptIds,
+    retainedIds: search.retainedIds,
     gameweeks: listGameweeksFrom(search, plan.movesByGameweek.length),
     minPoints: plan.remainingPoints + MIN_MOVE_GAIN,
     maxResultCount: OPTION_COUNT,

@@ -23,7 +23,7 @@ export interface MoveSearch {
   squad: CandidateSquad;
   pool: CandidatePool;
   /** Members who cannot be sold. */
-  keptIds: ReadonlySet<number>;
+  retainedIds: ReadonlySet<number>;
   /** The new squad is scored unchanged through these. */
   gameweeks: readonly SearchGameweek[];
   /** A result must score more than this. */
@@ -101,8 +101,8 @@ function addResult(
   return [...results, result].sort((a, b) => b.points - a.points).slice(0, search.maxResultCount);
 }
 
-function listSellablePlayers({ squad, keptIds }: MoveSearch): Candidate[] {
-  return squad.players.filter(({ id }) => !keptIds.has(id));
+function listSellablePlayers({ squad, retainedIds }: MoveSearch): Candidate[] {
+  return squad.players.filter(({ id }) => !retainedIds.has(id));
 }
 
 function getUnownedPool({ squad, pool }: MoveSearch): CandidatePool {

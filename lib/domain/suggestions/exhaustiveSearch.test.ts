@@ -27,12 +27,12 @@ function createRequestArbitrary(stateOverrides) {
 }
 
 function createMoveSearch(request) {
-  const { squad, pool, keptIds } = createPlanSearch(request);
+  const { squad, pool, retainedIds } = createPlanSearch(request);
   const gameweeks = request.projections.gameweekIds.map((_, index) => ({
     index,
     chip: index === 0 ? request.state.activeChip : null,
   }));
-  return { squad, pool, keptIds, gameweeks, minPoints: -Infinity, maxResultCount: 3 };
+  return { squad, pool, retainedIds, gameweeks, minPoints: -Infinity, maxResultCount: 3 };
 }
 
 function searchUpToTwoMoves(request) {

@@ -12,7 +12,7 @@ const PARAMETERS = { seed: 8, numRuns: 100, endOnFailure: true };
 const requestArbitrary = fc
   .record({
     players: playersArbitrary,
-    keptIds: fc.uniqueArray(fc.integer({ min: 1, max: 15 }), { maxLength: 5 }),
+    retainedIds: fc.uniqueArray(fc.integer({ min: 1, max: 15 }), { maxLength: 5 }),
     excludedIds: fc.uniqueArray(fc.integer({ min: 16, max: 28 }), { maxLength: 4 }),
     chips: fc.constantFrom(
       [null, null],
@@ -49,10 +49,10 @@ test('no gameweek of a suggestion has a problem in the planner', () => {
 test('no suggestion sells a kept player or buys an excluded one', () => {
   fc.assert(
     fc.property(requestArbitrary, (request) => {
-      const { keptIds, excludedIds } = request;
+      const { retainedIds, excludedIds } = request;
       const forbiddenMoves = runToCompletion(suggestPlans(request))
         .flatMap(({ steps }) => steps.flatMap(({ moves }) => moves))
-        .filter(({ outId, inId }) => keptIds.includes(outId) || excludedIds.includes(inId));
+        .filter(({ outId, inId }) => retainedIds.includes(outId) || excludedIds.includes(inId));
 
       expect(forbiddenMoves).toEqual([]);
     }),

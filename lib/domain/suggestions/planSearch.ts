@@ -12,7 +12,7 @@ export interface SuggestionRequest {
   /** An available chip to play for the next deadline. */
   chip: TransferChip | null;
   /** Members who are never sold. */
-  keptIds: readonly number[];
+  retainedIds: readonly number[];
   /** Players who are never bought. */
   excludedIds: readonly number[];
 }
@@ -23,7 +23,7 @@ export interface PlanSearch {
   squad: CandidateSquad;
   openingSquad: CandidateSquad;
   pool: CandidatePool;
-  keptIds: ReadonlySet<number>;
+  retainedIds: ReadonlySet<number>;
   gameweekCount: number;
 }
 
@@ -46,7 +46,7 @@ export function createPlanSearch(request: SuggestionRequest): PlanSearch {
     squad: createSquad(state),
     openingSquad: createSquad(state.openingSquad),
     pool: createPool(candidates),
-    keptIds: new Set(request.keptIds),
+    retainedIds: new Set(request.retainedIds),
     gameweekCount: projections.gameweekIds.length,
   };
 }

@@ -105,7 +105,7 @@ describe('the budget', () => {
   ];
 
   test('a downgrade of 0.5 points funds an upgrade of 6 with an empty bank', () => {
-    const [best] = listSuggestions({ players: FUNDED_PAIR, keptIds: BENCH_IDS });
+    const [best] = listSuggestions({ players: FUNDED_PAIR, retainedIds: BENCH_IDS });
 
     expect(listPurchaseIds(best.steps[0])).toEqual([21, 22]);
   });
@@ -197,7 +197,7 @@ describe('unlimited transfers', () => {
         { id: 6, priceTenths: 110, sellPriceTenths: 100, points: 6 },
         { id: 21, priceTenths: 40, points: 5.5 },
       ],
-      keptIds: [13],
+      retainedIds: [13],
       chip: 'wildcard',
     });
 
@@ -210,7 +210,7 @@ describe('unlimited transfers', () => {
         { id: 21, position: 'GK', points: [9, 0, 0, 0, 0] },
         { id: 22, position: 'GK', points: 6 },
       ],
-      keptIds: [1],
+      retainedIds: [1],
       chip: 'freehit',
     });
 

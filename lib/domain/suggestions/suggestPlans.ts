@@ -41,7 +41,7 @@ function* listFirstSquads(
   search: PlanSearch,
   plannedChip: TransferChip | null,
 ): Task<CandidateSquad[]> {
-  const { state, squad, pool, keptIds } = search;
+  const { state, squad, pool, retainedIds } = search;
   const chip = state.activeChip ?? plannedChip;
   const gameweeks = Array.from(
     { length: chip === 'freehit' ? 1 : search.gameweekCount },
@@ -55,7 +55,7 @@ function* listFirstSquads(
   const minPoints = scoreSquad(squad.players, gameweeks);
 
   if (freeTransferCount === null) {
-    const rebuiltSquad = yield* rebuildSquad({ squad, pool, keptIds, gameweeks });
+    const rebuiltSquad = yield* rebuildSquad({ squad, pool, retainedIds, gameweeks });
     return rebuiltSquad && scoreSquad(rebuiltSquad.players, gameweeks) > minPoints
       ? [rebuiltSquad]
       : [];
@@ -64,7 +64,14 @@ function* listFirstSquads(
     Math.max(2, freeTransferCount + 1),
     MAX_TRANSFER_COUNT - state.madeTransferCount,
   );
-  const moveSearch = { squad, pool, keptIds, gameweeks, minPoints, maxResultCount: OPTION_COUNT };
+  const moveSearch = {
+    squad,
+    pool,
+    retainedIds,
+    gameweeks,
+    minPoints,
+    maxResultCount: OPTION_COUNT,
+  };
   return yield* listTransferOptions(moveSearch, maxMoveCount, 0);
 }
 

@@ -18,7 +18,7 @@ function extendMoves(search: MoveSearch, squad: ScoredSquad): ScoredSquad | unde
   return findBestSingleMoves({
     squad,
     pool: omitCandidates(search.pool, new Set(listIds(search.squad, squad))),
-    keptIds: new Set([...search.keptIds, ...listIds(squad, search.squad)]),
+    retainedIds: new Set([...search.retainedIds, ...listIds(squad, search.squad)]),
     gameweeks: search.gameweeks,
     minPoints: squad.points + MIN_MOVE_GAIN,
     maxResultCount: 1,
