@@ -29,6 +29,9 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Every screen test file loads the whole app, and Jest frees that memory only with its worker.
+  // The limit also makes Jest use a worker on a machine with 2 cores.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     { ...sharedConfig, displayName: 'unit', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
     createScreenProject('ios'),
