@@ -51,7 +51,7 @@ function LeagueSections({ leagues }: { leagues: readonly League[] }): ReactEleme
 export function LeaguesScreen(): ReactElement {
   const gameweekId = useGame().currentGameweek?.id ?? null;
   const entryResult = useEntryQuery(useActiveTeam().entryId);
-  const { isLive, isConfirmed, results } = useScoreIndex(gameweekId);
+  const { index, isLive, isConfirmed, results } = useScoreIndex(gameweekId);
   const status = useDataStatus([entryResult, ...results]);
   const leagues = entryResult.data?.leagues;
 
@@ -75,7 +75,7 @@ export function LeaguesScreen(): ReactElement {
       )}
       {leagues && leagues.length > 0 && (
         <>
-          {gameweekId !== null && !isConfirmed && (
+          {index && !isConfirmed && (
             <NoticeBar message="Live ranks are estimates that include substitutions" />
           )}
           <LeagueSections leagues={leagues} />

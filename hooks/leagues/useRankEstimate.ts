@@ -27,8 +27,9 @@ export interface RankEstimate {
 /** The gameweek to estimate; null when the official rank is final or the league is too large. */
 function useEstimatedGameweekId(league: League): number | null {
   const gameweekId = useLeagueGameweekId(league);
-  const { isConfirmed } = useScoreIndex(gameweekId);
-  return isConfirmed || isLargeLeague(league) ? null : gameweekId;
+  const { index, isConfirmed } = useScoreIndex(gameweekId);
+  // isConfirmed is also false while the scores load.
+  return !index || isConfirmed || isLargeLeague(league) ? null : gameweekId;
 }
 
 /** The active team's live rank. Null until every compared team has loaded. */

@@ -46,6 +46,16 @@ test('a confirmed gameweek shows official ranks without loading any table', asyn
   expect(getServer().findRequests(/^leagues-/)).toEqual([]);
 });
 
+test('no table loads while the scores are still loading', async () => {
+  getServer().setMoment('confirmed');
+  getServer().setFault({ kind: 'slow', path: 'event/21/live/' });
+  const app = await renderApp(getServer(), { path: '/leagues' });
+
+  await app.waitUntilIdle();
+
+  expect(getServer().findRequests(/^leagues-/)).toEqual([]);
+});
+
 test('a team in no league sees "No leagues yet"', async () => {
   await renderApp(getServer(), {
     path: '/leagues',
